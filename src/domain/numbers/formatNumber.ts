@@ -98,7 +98,8 @@ export function formatCount(value: Numeric | null, separators: Separators): stri
 
 /** Formats a count with a noun that has a regular plural: `1 share`, `1,000 shares`. */
 export function formatQuantity(value: Numeric, noun: string, separators: Separators): string {
-  return `${formatCount(value, separators)} ${noun}${new Decimal(value).eq(1) ? '' : 's'}`;
+  const plural = /(s|ch)$/.test(noun) ? `${noun}es` : `${noun}s`;
+  return `${formatCount(value, separators)} ${new Decimal(value).eq(1) ? noun : plural}`;
 }
 
 /** Formats `value` as field text that `parseNumber` reads back unchanged, for every unit. */
@@ -111,13 +112,14 @@ export function formatInput(value: Numeric | null, separators: Separators): stri
 
 const COMPACT_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 
-/** Formats a chart axis tick: `950`, `1.5k`, `12M`, `2e+18`. */
+/** Formats to 3 significant digits: `950`, `1.5k`, `12M`, `2e+18`. */
 export function formatCompact(value: number, separators: Separators, sign?: SignOption): string {
-  const exact = new Decimal(value);
-  const thousandsPower = Math.max(0, Math.floor(exact.e / 3));
+  const rounded = new Decimal(value).toSignificantDigits(3);
+  if (!rounded.isFinite()) return NO_VALUE;
+  const thousandsPower = Math.max(0, Math.floor(rounded.e / 3));
   const suffix = COMPACT_SUFFIXES[thousandsPower];
-  const exponent = suffix === undefined ? exact.e : thousandsPower * 3;
-  return formatNumber(exact.div(`1e${exponent}`), separators, {
+  const exponent = suffix === undefined ? rounded.e : thousandsPower * 3;
+  return formatNumber(rounded.div(`1e${exponent}`), separators, {
     minDecimals: 0,
     maxDecimals: 2,
     suffix: suffix ?? `e+${exponent}`,

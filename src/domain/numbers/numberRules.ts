@@ -7,8 +7,6 @@ export interface NumberRule {
   unit: NumberUnit;
   isInRange: (value: Decimal) => boolean;
   rangeMessage: string;
-  /** The field needs a keypad with a minus sign. */
-  allowsNegative?: boolean;
 }
 
 const POSITIVE = { isInRange: (value: Decimal) => value.gt(0), rangeMessage: 'Must be above 0.' };
@@ -39,4 +37,25 @@ export function parseWithRule(text: string, rule: NumberRule, format: NumberForm
   const parsed = parseNumber(text, format, rule.unit);
   const isOutOfRange = parsed.status === 'valid' && !rule.isInRange(parsed.value);
   return isOutOfRange ? rejectNumber(rule.rangeMessage) : parsed;
+}
+
+export const REQUIRED_MESSAGE = 'Enter a value.';
+
+/** Parses `text` into the JSON number that a record stores; null if it is blank or invalid. */
+export function parseStoredNumber(
+  text: string,
+  rule: NumberRule,
+  format: NumberFormat,
+  isOptional = false,
+): { value: number | null; error?: string } {
+  const parsed = parseWithRule(text, rule, format);
+  if (parsed.status === 'valid') return { value: parsed.value.toNumber() };
+  if (parsed.status === 'invalid') return { value: null, error: parsed.message };
+  return { value: null, error: isOptional ? undefined : REQUIRED_MESSAGE };
+}
+
+export function getUnitSuffix({ unit }: NumberRule, { currencySymbol }: NumberFormat): string {
+  return { money: currencySymbol, price: currencySymbol, percent: '%', count: '', factor: '' }[
+    unit
+  ];
 }

@@ -1,0 +1,36 @@
+// The trade that a calculator hands to "Make trade plan".
+import type { Direction } from '../direction';
+
+interface StockProposal {
+  instrument: 'stock';
+  ticker: string;
+  direction: Direction;
+  entry: number;
+  stop: number | null;
+  target: number | null;
+  shares: number;
+}
+
+interface CallTerms {
+  ticker: string;
+  strike: number;
+  /** Per share. */
+  premium: number;
+  contracts: number;
+  multiplier: number;
+  daysToExpiry: number | null;
+}
+
+interface LongCallProposal extends CallTerms {
+  instrument: 'long-call';
+  stockTarget: number;
+}
+
+interface CoveredCallProposal extends CallTerms {
+  instrument: 'covered-call';
+  stockPrice: number;
+}
+
+export type PlanProposal = StockProposal | LongCallProposal | CoveredCallProposal;
+
+export const TOO_LARGE_FOR_PLAN = 'A trade plan holds at most 1 trillion shares.';
