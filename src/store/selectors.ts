@@ -1,0 +1,68 @@
+// Values derived from the store.
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getCalculatorSettings } from '../domain/calculators/savedInputs';
+import { compareStrings } from '../domain/collections';
+import { getSeparators, type NumberFormat } from '../domain/numbers/numberFormat';
+import { calculateExposures } from '../domain/plans/exposure';
+import { compareOldestFirst, listSetups } from '../domain/plans/planSearch';
+import { isClosedPlan, type PlanStatus } from '../domain/plans/tradePlan';
+import type { RootState } from './createStore';
+
+export const selectSettings = (state: RootState) => state.records.settings;
+export const selectAreRecordsLoaded = (state: RootState) => state.status.areRecordsLoaded;
+const selectPlans = (state: RootState) => state.records.plans;
+const selectCurrencySymbol = (state: RootState) => selectSettings(state).currencySymbol;
+
+export const selectNumberFormat = createSelector(
+  [
+    (state: RootState) => selectSettings(state).locale,
+    (state: RootState) => state.status.deviceLocale,
+    selectCurrencySymbol,
+  ],
+  (locale, deviceLocale, currencySymbol): NumberFormat => ({
+    ...getSeparators(locale ?? 'system', deviceLocale),
+    currencySymbol,
+  }),
+);
+
+export const selectCalculatorSettings = createSelector([selectSettings], getCalculatorSettings);
+
+export function selectCalculation(state: RootState, id: string | null | undefined) {
+  return id ? state.records.calculations.find((calculation) => calculation.id === id) : undefined;
+}
+
+export const selectCalculationsNewestFirst = createSelector(
+  [(state: RootState) => state.records.calculations],
+  (calculations) =>
+    [...calculations].sort((left, right) => compareStrings(right.createdAt, left.createdAt)),
+);
+
+export function selectPlan(state: RootState, id: string) {
+  // A changed plan moves to the end, so the plan being edited is found first.
+  return selectPlans(state).findLast((plan) => plan.id === id);
+}
+
+export const selectPlansByStatus = createSelector([selectPlans], (plans) => ({
+  planned: plans.filter((plan) => plan.status === 'planned'),
+  open: plans.filter((plan) => plan.status === 'open'),
+  closed: plans.filter(isClosedPlan),
+}));
+
+const selectPlansWithStatus = (state: RootState, status: PlanStatus) =>
+  selectPlansByStatus(state)[status];
+
+export const selectPlansNewestFirst = createSelector([selectPlansWithStatus], (plans) =>
+  [...plans].sort((left, right) => compareOldestFirst(right, left)),
+);
+
+export const selectClosedPlansOldestFirst = createSelector([selectPlansByStatus], ({ closed }) =>
+  [...closed].sort(compareOldestFirst),
+);
+
+export const selectExposures = createSelector(
+  [selectPlansWithStatus, selectCurrencySymbol],
+  calculateExposures,
+);
+
+export const selectSetups = createSelector([selectPlans], listSetups);
