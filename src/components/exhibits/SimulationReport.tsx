@@ -1,0 +1,86 @@
+// Compares the simulated outcomes of each Kelly fraction and of the user's default risk.
+import { useState } from 'react';
+
+import type { SimulationTerms } from '../../domain/calculators/exhibit';
+import {
+  formatCompact,
+  formatCount,
+  formatPercent,
+  formatQuantity,
+} from '../../domain/numbers/formatNumber';
+import type { NumberFormat } from '../../domain/numbers/numberFormat';
+import { PATH_COUNT, type StrategyResult } from '../../domain/review/simulation';
+import { ChoiceGroup } from '../../primitives/ChoiceGroup';
+import { ProgressBar } from '../../primitives/ProgressBar';
+import { Table, TableRow } from '../../primitives/Table';
+import { Text } from '../../primitives/Text';
+import { FanChart } from './FanChart';
+import { useSimulation } from './useSimulation';
+
+const LABEL_FLEX = 1.5;
+
+export function SimulationReport({
+  terms,
+  format,
+}: {
+  terms: SimulationTerms;
+  format: NumberFormat;
+}) {
+  const { model, accountSize } = terms;
+  const results = useSimulation(terms);
+  const [chartedIndex, setChartedIndex] = useState(terms.selectedIndex);
+  if (typeof results === 'number') return <ProgressBar label="Simulating" fraction={results} />;
+
+  const formatBalance = (multiple: number) =>
+    accountSize
+      ? formatCompact(accountSize.toNumber() * multiple, format)
+      : `${formatCompact(multiple, format)}×`;
+  const formatFraction = (fraction: number) => formatPercent(100 * fraction, format);
+  const rows: Record<string, (result: StrategyResult) => string> = {
+    'Risk a trade': ({ riskFraction }) => formatFraction(riskFraction),
+    'Median balance': ({ ending }) => formatBalance(ending.median),
+    '5th percentile balance': ({ ending }) => formatBalance(ending.p5),
+    'Typical drawdown': ({ medianDrawdown }) => formatFraction(medianDrawdown),
+    '95th percentile drawdown': ({ p95Drawdown }) => formatFraction(p95Drawdown),
+    'Ever down by half': ({ halvingProbability }) => formatFraction(halvingProbability),
+  };
+  const source =
+    model.kind === 'resampled'
+      ? `your ${formatQuantity(model.rMultiples.length, 'R-multiple', format)}`
+      : 'the win rate and averages above';
+  const chartedResult = results[Math.min(chartedIndex, results.length - 1)];
+
+  return (
+    <>
+      <Table label="Simulated outcomes">
+        <TableRow
+          isHeader
+          isDense
+          labelFlex={LABEL_FLEX}
+          cells={['Sizing', ...results.map(({ label }) => label)]}
+        />
+        {Object.entries(rows).map(([label, formatCell]) => (
+          <TableRow
+            key={label}
+            isDense
+            labelFlex={LABEL_FLEX}
+            cells={[label, ...results.map(formatCell)]}
+          />
+        ))}
+      </Table>
+      <ChoiceGroup
+        variant="tabs"
+        label="Sizing to chart"
+        options={results.map(({ label }, value) => ({ label, value }))}
+        value={chartedIndex}
+        onChange={setChartedIndex}
+      />
+      {chartedResult && (
+        <FanChart result={chartedResult} formatBalance={formatBalance} format={format} />
+      )}
+      <Text variant="caption" color="faint">
+        {`${formatCount(PATH_COUNT, format)} paths drawn from ${source}. A drawdown is measured from a peak; “down by half” is from the starting balance.`}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+// Places mono labels along a line, moving a label to a further row when it would overlap another.
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import tokens from '../primitives/tokens.json';
+
+const [FONT_SIZE = 0, LINE_HEIGHT = 1] = tokens.type['2xs'];
+// Every JetBrains Mono glyph is 0.6 em wide; a platform may round that up to a whole pixel.
+const CHARACTER_WIDTH = Math.ceil(FONT_SIZE * 0.6);
+const MIN_LABEL_GAP = 4;
+
+export interface LabelBox {
+  left: number;
+  width: number;
+  rowIndex: number;
+}
+
+interface RowSize {
+  width: number;
+  height: number;
+}
+
+/** Measures a row of labels. Its height gives the text scale on every platform. */
+export function useLabelRowSize() {
+  const [rowSize, setRowSize] = useState<RowSize>({ width: 0, height: LINE_HEIGHT });
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A browser measures a hidden screen as 0 wide.
+    if (layout.width > 0) setRowSize({ width: layout.width, height: layout.height });
+  };
+  return [rowSize, handleLayout] as const;
+}
+
+/** Earlier labels get the nearer rows. */
+export function layOutLabels<Label extends { center: number; characterCount: number }>(
+  labels: Label[],
+  rowSize: RowSize,
+): (Label & LabelBox)[] {
+  const placedLabels: (Label & LabelBox)[] = [];
+  for (const label of labels) {
+    const width = Math.min(
+      rowSize.width,
+      (label.characterCount * CHARACTER_WIDTH * rowSize.height) / LINE_HEIGHT,
+    );
+    const left = Math.max(0, Math.min(rowSize.width - width, label.center - width / 2));
+    const occupiedRows = placedLabels
+      .filter(
+        (other) =>
+          left < other.left + other.width + MIN_LABEL_GAP &&
+          other.left < left + width + MIN_LABEL_GAP,
+      )
+      .map((other) => other.rowIndex);
+    let rowIndex = 0;
+    while (occupiedRows.includes(rowIndex)) rowIndex++;
+    placedLabels.push({ ...label, left, width, rowIndex });
+  }
+  return rowSize.width > 0 ? placedLabels : [];
+}

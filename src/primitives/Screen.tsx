@@ -1,0 +1,50 @@
+// The frame of a screen, and its header.
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './Button';
+import { COLUMN_CLASSES } from './FormScrollView';
+import { Text } from './Text';
+import { useIsWideLayout } from './Theme';
+
+interface ScreenHeaderProps {
+  title: ReactNode;
+  onBack?(): void;
+  action?: ReactNode;
+}
+
+export function Screen({ children }: { children: ReactNode }) {
+  return (
+    <View role="main" className="flex-1 bg-page">
+      {children}
+    </View>
+  );
+}
+
+export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
+  const isWide = useIsWideLayout();
+  const isCentred = onBack !== undefined && !isWide;
+  return (
+    <View className={isWide ? 'pt-3' : 'border-b border-line bg-panel'}>
+      <View
+        className={`${COLUMN_CLASSES} min-h-bar flex-row items-center gap-3 py-2 ${onBack ? '' : 'flex-wrap'}`}
+      >
+        {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
+        <View className={`shrink grow flex-row ${isCentred ? 'justify-center' : ''}`}>
+          {typeof title === 'string' ? (
+            <Text
+              variant={isCentred ? 'heading' : 'title'}
+              headingLevel={1}
+              className={`min-w-0 shrink ${isCentred ? 'text-center' : ''}`}
+            >
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </View>
+        {action ?? (isCentred && <View className="w-touch" />)}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+// Reports whether its content is wholly inside the viewport of the surrounding form.
+import { use, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FormContext } from './formController';
+
+interface VisibilitySensorProps {
+  onChange(isVisible: boolean): void;
+  children: ReactNode;
+}
+
+export function VisibilitySensor({ onChange, children }: VisibilitySensorProps) {
+  const form = use(FormContext);
+  const viewRef = useRef<View>(null);
+  const measureVisibility = useCallback(() => {
+    if (!viewRef.current) return;
+    form?.measureOverflow(viewRef.current, (above, below) => onChange(above <= 0 && below <= 0));
+  }, [form, onChange]);
+  useEffect(() => form?.subscribeToViewport(measureVisibility), [form, measureVisibility]);
+
+  return (
+    <View ref={viewRef} collapsable={false}>
+      {children}
+    </View>
+  );
+}
