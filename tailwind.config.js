@@ -14,6 +14,7 @@ module.exports = {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  future: { hoverOnlyWhenSupported: true },
   theme: {
     colors: {
       transparent: 'transparent',
@@ -21,7 +22,7 @@ module.exports = {
     },
     spacing: mapValues(tokens.spacing, toPixels),
     borderRadius: mapValues(tokens.radii, toPixels),
-    fontSize: mapValues(tokens.type, ([size, lineHeight]) => [toRem(size), toRem(lineHeight)]),
+    fontSize: mapValues(tokens.type, ({ size, lineHeight }) => [toRem(size), toRem(lineHeight)]),
     fontFamily: mapValues(tokens.monoFonts, (fontName) => [fontName, 'monospace']),
     extend: { maxWidth: { column: toPixels(tokens.columnWidth) } },
   },

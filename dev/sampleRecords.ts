@@ -35,7 +35,7 @@ function buildPlan(
 }
 
 function createClosedPlans(now: Date, planCount: number): TradePlan[] {
-  const generator = xoroshiro128plus(7);
+  const generator = xoroshiro128plus(20_270_108);
   const drawInteger = (min: number, max: number) => uniformInt(generator, min, max);
   const drawItem = <Item>(items: Item[]) => items[drawInteger(0, items.length - 1)] as Item;
 

@@ -1,19 +1,13 @@
 // The three ways to show a labelled value: as a headline, a row or a tile.
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Figure } from '../domain/figure';
 import { NO_VALUE } from '../domain/numbers/formatNumber';
 import { CARD_CLASSES } from '../primitives/Card';
 import { Text, type TextVariant } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-
-/** Longer figures get smaller type, so that billions fit a 320-point screen on one line. */
-function getHeadlineVariant(text: string): TextVariant {
-  if (text.length <= 13) return 'mono-2xl';
-  if (text.length <= 17) return 'mono-xl';
-  return text.length <= 21 ? 'mono-lg' : 'mono-base';
-}
+import { chooseHeadlineLayout } from './headlineLayout';
 
 function FigureValue({ label, text, tone, variant }: Figure & { variant: TextVariant }) {
   return (
@@ -46,13 +40,19 @@ const Eyebrow = memo(function Eyebrow({ text }: { text: string }) {
 });
 
 export function Headline({ primary, secondary }: { primary: Figure; secondary?: Figure }) {
+  const { variant, isSideBySide } = chooseHeadlineLayout(primary, secondary, useWindowDimensions());
   return (
     <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
       <View accessible aria-live="polite" aria-atomic className="max-w-full">
         <Eyebrow text={primary.label} />
-        <FigureValue {...primary} variant={getHeadlineVariant(primary.text)} />
+        <FigureValue {...primary} variant={variant} />
       </View>
-      {secondary && (
+      {secondary && !isSideBySide && (
+        <View className="w-full">
+          <FigureRow {...secondary} />
+        </View>
+      )}
+      {secondary && isSideBySide && (
         <View accessible className="ml-auto max-w-full items-end gap-2">
           <Eyebrow text={secondary.label} />
           <FigureValue {...secondary} variant="mono-base" />
@@ -79,11 +79,11 @@ export function FigureRows({ figures }: { figures: Figure[] }) {
 }
 
 export function FigureTile({ figure, onPress }: { figure: Figure; onPress?(): void }) {
-  const className = `${CARD_CLASSES} grow px-4 py-3`;
+  const className = `${CARD_CLASSES} grow gap-0.5 px-4 py-3`;
   const content = (
     <>
       <Eyebrow text={figure.label} />
-      <FigureValue {...figure} variant={figure.text.length > 8 ? 'mono-base' : 'mono-lg'} />
+      <FigureValue {...figure} variant="mono-base" />
       <FigureDetail detail={figure.detail} />
     </>
   );

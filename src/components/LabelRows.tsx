@@ -18,7 +18,12 @@ export function LabelRows({ labels, rowHeight, anchor, onRowLayout }: LabelRowsP
   return (
     <View style={{ height: rowCount * rowHeight }}>
       {onRowLayout && (
-        <Text variant="mono-2xs" className="absolute w-full" onLayout={onRowLayout}>
+        <Text
+          testID="label-row"
+          variant="mono-2xs"
+          className="absolute w-full"
+          onLayout={onRowLayout}
+        >
           {NO_BREAK_SPACE}
         </Text>
       )}

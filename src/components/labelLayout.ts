@@ -4,9 +4,9 @@ import type { LayoutChangeEvent } from 'react-native';
 
 import tokens from '../primitives/tokens.json';
 
-const [FONT_SIZE = 0, LINE_HEIGHT = 1] = tokens.type['2xs'];
-// Every JetBrains Mono glyph is 0.6 em wide; a platform may round that up to a whole pixel.
-const CHARACTER_WIDTH = Math.ceil(FONT_SIZE * 0.6);
+const { size: FONT_SIZE, lineHeight: LINE_HEIGHT } = tokens.type['2xs'];
+// A platform may round a glyph's width up to a whole pixel.
+const CHARACTER_WIDTH = Math.ceil(FONT_SIZE * tokens.monoGlyphWidthEm);
 const MIN_LABEL_GAP = 4;
 
 export interface LabelBox {

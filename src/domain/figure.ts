@@ -11,6 +11,8 @@ export interface Figure {
   tone?: Tone;
   /** One line that explains the value. */
   detail?: string;
+  /** Gets headline type even when it is not the first of its list. */
+  isHeadline?: boolean;
 }
 
 export function getSignTone(value: Numeric | null): Tone | undefined {

@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { findCalculator } from '../domain/calculators/calculatorList';
@@ -14,7 +15,7 @@ import { createRecordScreen } from './lazyScreens';
 import { ScreenBoundary } from './ScreenBoundary';
 
 // This is the default on phones. In a browser it takes inactive tabs out of the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const RootStack = createNativeStackNavigator<RootStackParams>();
 const PlansStack = createNativeStackNavigator<PlansStackParams>();

@@ -19,7 +19,7 @@ export interface FormScrollViewProps {
 
 export function FormScrollView({ children, footer, pinnedContent }: FormScrollViewProps) {
   const [form] = useState(createFormController);
-  const { attachViewport, attachScrollView } = form;
+  const { attachViewport, attachScrollView, attachContent } = form;
   const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useSafeAreaInsets();
 
@@ -35,11 +35,17 @@ export function FormScrollView({ children, footer, pinnedContent }: FormScrollVi
           ref={attachScrollView}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
-          onScroll={(event) => form.handleScroll(event.nativeEvent.contentOffset.y)}
+          onScroll={form.notifyViewportListeners}
           onContentSizeChange={form.notifyViewportListeners}
-          contentContainerClassName={`${COLUMN_CLASSES} grow gap-3 py-4`}
+          contentContainerClassName="grow"
         >
-          {children}
+          <View
+            ref={attachContent}
+            collapsable={false}
+            className={`${COLUMN_CLASSES} grow gap-3 py-4`}
+          >
+            {children}
+          </View>
         </ScrollView>
       </View>
 

@@ -27,7 +27,7 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
   return (
     <View className={isWide ? 'pt-3' : 'border-b border-line bg-panel'}>
       <View
-        className={`${COLUMN_CLASSES} min-h-bar flex-row items-center gap-3 py-2 ${onBack ? '' : 'flex-wrap'}`}
+        className={`${COLUMN_CLASSES} min-h-bar flex-row items-center gap-3 py-2 ${onBack ? '' : 'flex-wrap content-center'}`}
       >
         {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
         <View className={`shrink grow flex-row ${isCentred ? 'justify-center' : ''}`}>

@@ -14,8 +14,8 @@ export function createFormController() {
   const inputs: TextInput[] = [];
   const viewportListeners = new Set<() => void>();
   let viewport: Measurable | null = null;
+  let content: Measurable | null = null;
   let scrollView: ScrollView | null = null;
-  let scrollOffset = 0;
   let viewportHeight = 0;
 
   function measureOverflow(view: Measurable, callback: OverflowCallback): void {
@@ -26,6 +26,14 @@ export function createFormController() {
     });
   }
 
+  // The offset is measured, because a scroll event can arrive after the scroll that it reports.
+  function scrollBy(distance: number): void {
+    if (!content) return;
+    measureOverflow(content, (offset) =>
+      scrollView?.scrollTo({ y: Math.max(0, offset + distance), animated: false }),
+    );
+  }
+
   function revealFocusedInput(maxScrollDistance = Infinity): void {
     const input = inputs.find((candidate) => candidate.isFocused());
     if (!input) return;
@@ -33,7 +41,7 @@ export function createFormController() {
       const distance =
         below > -REVEAL_MARGIN ? below + REVEAL_MARGIN : Math.min(0, -above - REVEAL_MARGIN);
       if (distance === 0 || Math.abs(distance) > maxScrollDistance) return;
-      scrollView?.scrollTo({ y: Math.max(0, scrollOffset + distance), animated: false });
+      scrollBy(distance);
     });
   }
 
@@ -48,6 +56,10 @@ export function createFormController() {
 
     attachViewport(view: Measurable | null) {
       viewport = view;
+    },
+
+    attachContent(view: Measurable | null) {
+      content = view;
     },
 
     attachScrollView(view: ScrollView | null) {
@@ -69,11 +81,6 @@ export function createFormController() {
     subscribeToViewport(listener: () => void) {
       viewportListeners.add(listener);
       return () => void viewportListeners.delete(listener);
-    },
-
-    handleScroll(offset: number) {
-      scrollOffset = offset;
-      notifyViewportListeners();
     },
 
     handleViewportResize(height: number) {

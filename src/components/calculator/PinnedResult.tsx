@@ -6,8 +6,7 @@ import { Icon } from '../../primitives/Icon';
 import { Text } from '../../primitives/Text';
 
 export function PinnedResult({ evaluation: { results, outcome } }: { evaluation: Evaluation }) {
-  // Kelly's headline is a fraction, but the trader orders its Shares.
-  const figures = results.filter(({ label }, index) => index === 0 || label === 'Shares');
+  const figures = results.filter(({ isHeadline }, index) => index === 0 || isHeadline);
   const hasWarning = Boolean(outcome?.warnings?.length);
   return (
     <View

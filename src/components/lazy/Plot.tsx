@@ -82,8 +82,16 @@ export const Plot = memo(function Plot({ data, width }: { data: ChartData; width
 
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
-      <VictoryAxis dependentAxis {...getAxisProps(yAxis, colors.line)} />
-      <VictoryAxis {...getAxisProps(xAxis, 'none')} />
+      <VictoryAxis
+        dependentAxis
+        offsetX={PLOT_PADDING.left}
+        {...getAxisProps(yAxis, colors.line)}
+      />
+      <VictoryAxis
+        orientation="bottom"
+        offsetY={PLOT_PADDING.bottom}
+        {...getAxisProps(xAxis, 'none')}
+      />
       {data.series
         .filter(({ kind, points }) => points.length > (kind === 'bars' ? 0 : 1))
         .map(renderSeries)}

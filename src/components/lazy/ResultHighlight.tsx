@@ -22,7 +22,7 @@ export const ResultHighlight = memo(function ResultHighlight() {
           borderRadius: tokens.radii.card,
           backgroundColor: colors.selected,
           animationName: FADE_OUT,
-          animationDuration: tokens.motionMs.slow,
+          animationDuration: tokens.transitionMs,
           animationTimingFunction: 'ease-out',
         },
       ]}

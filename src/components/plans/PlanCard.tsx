@@ -28,11 +28,13 @@ interface PlanCardProps {
   onOpen(planId: string): void;
 }
 
+const COLUMN_CLASSES = ['min-w-[34%]', '', 'ml-auto items-end'];
+
 function FigureColumns({ figures }: { figures: Figure[] }) {
   return (
     <View className="flex-row flex-wrap gap-2">
-      {figures.map(({ label, text, tone }) => (
-        <View key={label} className={`max-w-full grow ${text.length > 11 ? '' : 'basis-[5.8rem]'}`}>
+      {figures.map(({ label, text, tone }, index) => (
+        <View key={label} className={`max-w-full ${COLUMN_CLASSES[index]}`}>
           <Text variant="eyebrow" color="faint">
             {label}
           </Text>

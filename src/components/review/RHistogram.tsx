@@ -16,22 +16,23 @@ export function RHistogram({
   format: NumberFormat;
 }) {
   const formatR = (value: number) => `${formatCompact(value, format)}R`;
-  const describeRange = (lowerBound: number) => {
-    const upperBound = lowerBound + binWidth;
-    if (lowerBound === min) return `Below ${formatR(upperBound)}`;
-    return upperBound === max
-      ? `${formatR(lowerBound)} or more`
-      : `${formatR(lowerBound)} to ${formatR(upperBound)}`;
+  const describeBin = (center: number) => {
+    if (center === min) return `${formatR(center)} or worse`;
+    return center === max ? `${formatR(center)} or better` : `About ${formatR(center)}`;
   };
-  const bars = buildHistogram(rMultiples).map(({ lowerBound, tradeCount }) => ({
-    x: lowerBound + binWidth / 2,
+  const bars = buildHistogram(rMultiples).map(({ center, tradeCount }) => ({
+    x: center,
     y: tradeCount,
-    text: `${describeRange(lowerBound)}: ${formatQuantity(tradeCount, 'trade', format)}`,
+    text: `${describeBin(center)}: ${formatQuantity(tradeCount, 'trade', format)}`,
   }));
   const filledBars = bars.filter(({ y }) => y > 0);
 
   const data: ChartData = {
-    xAxis: { domain: [min, max], ticks: [-2, 0, 2, 4], formatTick: formatR },
+    xAxis: {
+      domain: [min - binWidth / 2, max + binWidth / 2],
+      ticks: [-2, 0, 2, 4],
+      formatTick: formatR,
+    },
     yAxis: createCountAxis(Math.max(...bars.map(({ y }) => y)), format),
     series: [
       {

@@ -37,16 +37,16 @@ export function breakDownBySetup(trades: readonly TradeAnalysis[]): Breakdown[] 
     .sort((left, right) => right.summary.total.comparedTo(left.summary.total));
 }
 
-/** Each bin includes its `lowerBound` and excludes the next. */
+/** Bins are centred on round values, so that a stop-out with fees still counts as about −1R. */
 export function buildHistogram(rMultiples: readonly Decimal[]) {
   const { min, max, binWidth } = HISTOGRAM_RANGE;
-  const binCount = (max - min) / binWidth;
+  const binCount = (max - min) / binWidth + 1;
   const groups = groupBy(rMultiples, (rMultiple) => {
-    const index = Math.floor(rMultiple.toNumber() / binWidth) - min / binWidth;
+    const index = Math.round(rMultiple.toNumber() / binWidth) - min / binWidth;
     return Math.min(binCount - 1, Math.max(0, index));
   });
   return Array.from({ length: binCount }, (_, index) => ({
-    lowerBound: min + index * binWidth,
+    center: min + index * binWidth,
     tradeCount: groups.get(index)?.length ?? 0,
   }));
 }

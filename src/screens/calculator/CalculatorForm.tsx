@@ -53,7 +53,7 @@ export function CalculatorForm({ state }: { state: CalculatorState }) {
   const typedAccountSize =
     draft.accountSize === undefined ? null : getFieldNumber(evaluation, 'accountSize');
 
-  const renderField = ({ key, field, text, value, error }: FieldState) => {
+  const renderField = ({ key, field, text, value, error }: FieldState, index: number) => {
     switch (field.kind) {
       case 'number':
         return (
@@ -86,6 +86,7 @@ export function CalculatorForm({ state }: { state: CalculatorState }) {
             fields={calculator.fields}
             text={text}
             error={error}
+            canShareRow={(mainFields.length - index) % 2 === 0}
             fetchError={errorMessage}
             pendingPart={pendingPart}
             onFetch={fetchPart}

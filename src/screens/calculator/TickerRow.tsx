@@ -1,11 +1,10 @@
 // A calculator's ticker, with the fetch buttons when a price provider key is set.
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import type { DraftValues, Fields, QuotePart } from '../../domain/calculators/fields';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { Button } from '../../primitives/Button';
-import { Grid, GridCell } from '../../primitives/Grid';
+import { GridCell } from '../../primitives/Grid';
 import { Notice } from '../../primitives/Notice';
 import { TextField } from '../../primitives/TextField';
 
@@ -13,6 +12,8 @@ const BUTTON_LABELS: Record<QuotePart, string> = { price: 'Fetch price', atr: 'F
 
 interface TickerRowProps {
   fields: Fields;
+  /** Lets the next field sit beside the ticker when there is no button. */
+  canShareRow: boolean;
   text: string;
   error: string | undefined;
   fetchError: string | undefined;
@@ -23,6 +24,7 @@ interface TickerRowProps {
 
 export const TickerRow = memo(function TickerRow({
   fields,
+  canShareRow,
   text,
   error,
   fetchError,
@@ -35,33 +37,37 @@ export const TickerRow = memo(function TickerRow({
     (field) => (hasPriceKey && field.kind === 'number' && field.quotePart) || [],
   );
 
+  const isFullWidth = quoteParts.length === 0 ? !canShareRow : quoteParts.length > 1;
+
   return (
-    <View className="w-full gap-2">
-      <Grid>
-        <GridCell isFullWidth={quoteParts.length !== 1}>
-          <TextField
-            isOptional
-            label="Ticker"
-            content="ticker"
-            value={text}
-            error={error}
-            onChangeText={(ticker) => onEdit({ ticker })}
+    <>
+      <GridCell isFullWidth={isFullWidth}>
+        <TextField
+          isOptional
+          label="Ticker"
+          content="ticker"
+          value={text}
+          error={error}
+          onChangeText={(ticker) => onEdit({ ticker })}
+        />
+      </GridCell>
+      {quoteParts.map((part) => (
+        <GridCell key={part}>
+          <Button
+            variant="tinted"
+            icon="refresh-cw"
+            label={BUTTON_LABELS[part]}
+            isBusy={pendingPart === part}
+            onPress={() => onFetch(part)}
+            className="mb-px mt-auto"
           />
         </GridCell>
-        {quoteParts.map((part) => (
-          <GridCell key={part}>
-            <Button
-              variant="tinted"
-              icon="refresh-cw"
-              label={BUTTON_LABELS[part]}
-              isBusy={pendingPart === part}
-              onPress={() => onFetch(part)}
-              className="mb-px mt-auto"
-            />
-          </GridCell>
-        ))}
-      </Grid>
-      {fetchError !== undefined && <Notice kind="warning" message={fetchError} />}
-    </View>
+      ))}
+      {fetchError !== undefined && (
+        <GridCell isFullWidth>
+          <Notice kind="warning" message={fetchError} />
+        </GridCell>
+      )}
+    </>
   );
 });

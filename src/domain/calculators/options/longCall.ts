@@ -23,9 +23,9 @@ export const longCall = defineCalculator({
   keywords: 'options premium payoff greeks implied volatility delta theta',
   fields: {
     ticker: TICKER,
+    stockPrice: makeOptional(STOCK_PRICE),
     ...CALL_FIELDS,
     target: TARGET_PRICE,
-    stockPrice: makeOptional(STOCK_PRICE),
     ...MARKET_FIELDS,
   },
   usedSettings: ['contractMultiplier'],

@@ -141,7 +141,7 @@ export function describePosition(
   const isTooLarge = shares.gt(MAX_INPUT_VALUE);
   return {
     results: [
-      { label: 'Shares', text: formatCount(shares, context.format) },
+      { label: 'Shares', text: formatCount(shares, context.format), isHeadline: true },
       { label: 'Position cost', text: formatMoney(cost, context.format) },
       ...(sizing.extraResults ?? []),
       ...describeRisk(position, context),
