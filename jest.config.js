@@ -21,7 +21,12 @@ function createComponentProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpComponentTests.ts'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/test/support/emptyStylesheet.ts' },
+    moduleNameMapper: {
+      // Metro bundles this source, whose gesture callbacks Babel can turn into worklets.
+      'gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '\\.css$': '<rootDir>/test/support/emptyStylesheet.ts',
+    },
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
   };

@@ -14,6 +14,9 @@ module.exports = {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // react-native-web has its own reset, and universal rules slow every style calculation.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   future: { hoverOnlyWhenSupported: true },
   theme: {
     colors: {

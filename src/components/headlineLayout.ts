@@ -2,28 +2,25 @@
 import type { ScaledSize } from 'react-native';
 
 import type { Figure } from '../domain/figure';
+import { getCardContentWidth, measureMonoText } from '../primitives/textMetrics';
 import tokens from '../primitives/tokens.json';
 
 const TYPE_STEPS = ['2xl', 'xl', 'lg'] as const;
-// The padding of the screen and of the card, and the card's border, on both sides.
-const HORIZONTAL_INSET = 2 * (2 * tokens.spacing[4] + 1);
 const EYEBROW_CHARACTER_WIDTH = 8.2;
 
 export function chooseHeadlineLayout(
   primary: Figure,
   secondary: Figure | undefined,
-  { width, fontScale }: ScaledSize,
+  windowSize: ScaledSize,
 ) {
-  const availableWidth = (Math.min(width, tokens.columnWidth) - HORIZONTAL_INSET) / fontScale;
-  const measureText = (text: string, step: keyof typeof tokens.type) =>
-    text.length * tokens.type[step].size * tokens.monoGlyphWidthEm;
+  const availableWidth = getCardContentWidth(windowSize) / windowSize.fontScale;
   const findStep = (maxWidth: number) =>
-    TYPE_STEPS.find((step) => measureText(primary.text, step) <= maxWidth);
+    TYPE_STEPS.find((step) => measureMonoText(primary.text, step) <= maxWidth);
 
   const secondaryWidth = secondary
     ? tokens.spacing[4] +
       Math.max(
-        measureText(secondary.text, 'base'),
+        measureMonoText(secondary.text, 'base'),
         secondary.label.length * EYEBROW_CHARACTER_WIDTH,
       )
     : 0;

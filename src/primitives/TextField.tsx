@@ -1,27 +1,34 @@
 // A labelled text input with its unit, and the keyboard that its content needs.
 import { use, useEffect, useId, useRef, useState } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { FieldFrame, getFieldBorderClass, type FieldFrameProps } from './FieldFrame';
 import { FormContext } from './formController';
 import { Text } from './Text';
+import { fitNumberInField } from './textMetrics';
 import { ColorSchemeContext, useColors } from './Theme';
 import { useDebouncedValue } from './useDebouncedValue';
 
 // A number is often invalid halfway through typing it, so its error waits for a pause.
 const ERROR_DELAY_MS = 500;
 
-const SINGLE_LINE = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
+// react-native-web reads `blurOnSubmit`, and React Native its successor.
+const SINGLE_LINE = {
+  enterKeyHint: 'next',
+  blurOnSubmit: false,
+  submitBehavior: 'submit',
+} as const;
 const VERBATIM = {
   ...SINGLE_LINE,
   autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,
 } as const;
-// With a return key type, iOS adds a toolbar to its keypad that would repeat the form's own.
 const KEYPAD = {
   ...VERBATIM,
-  selectTextOnFocus: true,
+  // react-native-web selects on a timer, which can swallow the first digit of a fast typist.
+  selectTextOnFocus: Platform.OS !== 'web',
+  // With a return key type, iOS adds a toolbar to its keypad that would repeat the form's own.
   enterKeyHint: Platform.OS === 'ios' ? undefined : 'next',
 } as const;
 
@@ -33,6 +40,8 @@ const CONTENT_PROPS = {
   words: SINGLE_LINE,
   paragraphs: { multiline: true, textAlignVertical: 'top' },
 } satisfies Record<string, TextInputProps>;
+
+const TYPE_CLASSES = { base: 'text-base', sm: 'text-sm', xs: 'text-xs', '2xs': 'text-2xs' };
 
 type InheritedProps = 'placeholder' | 'autoFocus' | 'selectTextOnFocus';
 
@@ -52,7 +61,7 @@ export function TextField({
   error,
   hint,
   content,
-  suffix,
+  suffix = '',
   onBlur,
   onSubmit,
   ...inputProps
@@ -68,6 +77,11 @@ export function TextField({
   useEffect(() => (inputRef.current ? form?.registerInput(inputRef.current) : undefined), [form]);
 
   const hasError = visibleError !== undefined;
+  const { step, hasRoomForSuffix } = fitNumberInField(
+    content === 'decimal' ? inputProps.value : '',
+    suffix,
+    useWindowDimensions(),
+  );
   const isProse = content === 'words' || content === 'paragraphs';
   const sizeClass = content === 'paragraphs' ? 'min-h-[6rem] max-h-[12rem]' : 'min-h-touch';
   return (
@@ -87,12 +101,12 @@ export function TextField({
           aria-invalid={hasError}
           aria-describedby={(visibleError ?? hint) ? messageId : undefined}
           accessibilityHint={visibleError ?? hint}
-          className={`w-0 grow py-2 pl-3 pr-1 text-base text-ink web:outline-none ${sizeClass} ${isProse ? '' : 'font-mono'}`}
+          className={`w-0 grow py-2 pl-3 pr-1 text-ink web:outline-none ${TYPE_CLASSES[step]} ${sizeClass} ${isProse ? '' : 'font-mono'}`}
           keyboardAppearance={use(ColorSchemeContext)}
           placeholderTextColor={colors.faint}
           onFocus={() => {
             setIsFocused(true);
-            form?.revealFocusedInput();
+            form?.revealInput(inputRef.current);
           }}
           onBlur={() => {
             setIsFocused(false);
@@ -104,7 +118,7 @@ export function TextField({
           {...CONTENT_PROPS[content]}
           {...inputProps}
         />
-        {Boolean(suffix) && (
+        {suffix !== '' && hasRoomForSuffix && (
           <Text variant="caption" color="faint" className="pr-3">
             {suffix}
           </Text>

@@ -34,8 +34,7 @@ export function createFormController() {
     );
   }
 
-  function revealFocusedInput(maxScrollDistance = Infinity): void {
-    const input = inputs.find((candidate) => candidate.isFocused());
+  function revealInput(input: TextInput | null | undefined, maxScrollDistance = Infinity): void {
     if (!input) return;
     measureOverflow(input, (above, below) => {
       const distance =
@@ -51,7 +50,7 @@ export function createFormController() {
 
   return {
     measureOverflow,
-    revealFocusedInput,
+    revealInput,
     notifyViewportListeners,
 
     attachViewport(view: Measurable | null) {
@@ -85,7 +84,9 @@ export function createFormController() {
 
     handleViewportResize(height: number) {
       // Reveals only a field that this resize covered, not one that the user scrolled away from.
-      if (height < viewportHeight) revealFocusedInput(viewportHeight - height + REVEAL_MARGIN);
+      const focusedInput = inputs.find((input) => input.isFocused());
+      if (height < viewportHeight)
+        revealInput(focusedInput, viewportHeight - height + REVEAL_MARGIN);
       viewportHeight = height;
       notifyViewportListeners();
     },

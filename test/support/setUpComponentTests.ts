@@ -1,5 +1,12 @@
-// Replaces the timers, and the native measurements that Jest cannot make.
+// Replaces the timers, and the native code that Jest cannot run.
 jest.useFakeTimers();
+
+for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${pickerName}Picker`,
+    () => ({}),
+  );
+}
 
 jest.mock(
   'react-native-safe-area-context',
