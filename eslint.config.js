@@ -39,7 +39,7 @@ const DEVICE_MODULES = {
   message: 'Only src/platform imports device modules.',
 };
 
-const BARREL_MODULES = ['lucide-react-native', 'victory-native'].map((name) => ({
+const BARREL_MODULES = ['lucide-react', 'lucide-react-native', 'victory-native'].map((name) => ({
   name,
   allowTypeImports: true,
   message: 'Import each component by its own path to keep the bundle small.',

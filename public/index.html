@@ -24,6 +24,11 @@
       body {
         overflow: hidden;
       }
+      /* JetBrains Mono has code ligatures, which must not join characters in a figure. */
+      html,
+      input {
+        font-variant-ligatures: none;
+      }
       #root {
         display: flex;
       }

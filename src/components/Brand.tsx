@@ -1,7 +1,7 @@
 // The mark, a rising price line over a level stop line, and the name.
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
+import { Path, Svg } from '../primitives/glyphs';
 import { Text } from '../primitives/Text';
 import { useColors } from '../primitives/Theme';
 import mark from './brandMark.json';

@@ -1,10 +1,11 @@
 // The bar from stop to target, with the entry, 1R, 2R and any exit marked.
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { PriceLevel } from '../domain/priceLevels';
-import type { TextColor } from '../primitives/Text';
+import { Text, type TextColor } from '../primitives/Text';
 import { layOutLabels, useLabelRowSize } from './labelLayout';
-import { LabelRows } from './LabelRows';
+import { LabelRuler } from './LabelRuler';
 
 const DOT_CLASSES = 'h-[14px] w-[14px] -ml-[7px] rounded-full border-2 border-panel';
 const TICK_CLASSES = 'h-1.5 w-0.5 -ml-px bg-panel';
@@ -13,18 +14,28 @@ const EMPHASIS: Partial<Record<PriceLevel['name'], { markClasses: string; color:
   Exit: { markClasses: `${DOT_CLASSES} bg-focus`, color: 'focus' },
 };
 
-export function PriceLevelBar({ levels }: { levels: PriceLevel[] }) {
+interface PriceLevelBarProps {
+  levels: PriceLevel[];
+}
+
+function haveSameLevels(previous: PriceLevelBarProps, next: PriceLevelBarProps): boolean {
+  return JSON.stringify(previous.levels) === JSON.stringify(next.levels);
+}
+
+export const PriceLevelBar = memo(function PriceLevelBar({ levels }: PriceLevelBarProps) {
   const [rowSize, handleRowLayout] = useLabelRowSize();
-  const labels = layOutLabels(
-    levels.map((level) => ({
-      ...level,
-      color: EMPHASIS[level.name]?.color ?? 'faint',
-      center: level.position * rowSize.width,
-      characterCount: Math.max(level.name.length, level.priceText.length),
-    })),
-    rowSize,
-    // 1R and 2R are not worth a second row.
-  ).filter(({ name, rowIndex }) => rowIndex === 0 || !name.endsWith('R'));
+  const allLabels = levels.map((level) => ({
+    ...level,
+    center: level.position * rowSize.width,
+    characterCount: Math.max(level.name.length, level.priceText.length),
+  }));
+  // 1R and 2R are not worth a second row.
+  const labels = layOutLabels(allLabels, rowSize).filter(
+    ({ name, rowIndex }) => rowIndex === 0 || !name.endsWith('R'),
+  );
+  // A label is one text: its name, blank lines across the bar and any nearer rows, and its price.
+  const countLineBreaks = (rowIndex: number) => 2 * (rowIndex + 1);
+  const lineCount = countLineBreaks(Math.max(0, ...labels.map(({ rowIndex }) => rowIndex))) + 1;
   const entryPosition = levels.find(({ name }) => name === 'Entry')?.position ?? 0;
   const marks = levels.filter(
     ({ name, position }) => EMPHASIS[name] ?? (position > 0 && position < 1),
@@ -35,33 +46,30 @@ export function PriceLevelBar({ levels }: { levels: PriceLevel[] }) {
       accessible
       role="img"
       aria-label={levels.map(({ name, priceText }) => `${name} ${priceText}`).join(', ')}
-      className="gap-0.5"
+      className="flex-row items-center"
+      style={{ height: lineCount * rowSize.height }}
     >
-      <LabelRows
-        anchor="bottom"
-        rowHeight={rowSize.height}
-        onRowLayout={handleRowLayout}
-        labels={labels.map((label) => ({ ...label, text: label.name }))}
-      />
-      <View className="h-[14px] flex-row items-center">
+      <LabelRuler onLayout={handleRowLayout} />
+      <View className="h-1.5 rounded-l-full bg-loss" style={{ width: `${entryPosition * 100}%` }} />
+      <View className="h-1.5 flex-1 rounded-r-full bg-gain" />
+      {marks.reverse().map(({ name, position }) => (
         <View
-          className="h-1.5 rounded-l-full bg-loss"
-          style={{ width: `${entryPosition * 100}%` }}
+          key={name}
+          className={`absolute ${EMPHASIS[name]?.markClasses ?? TICK_CLASSES}`}
+          style={{ left: `${position * 100}%` }}
         />
-        <View className="h-1.5 flex-1 rounded-r-full bg-gain" />
-        {marks.reverse().map(({ name, position }) => (
-          <View
-            key={name}
-            className={`absolute ${EMPHASIS[name]?.markClasses ?? TICK_CLASSES}`}
-            style={{ left: `${position * 100}%` }}
-          />
-        ))}
-      </View>
-      <LabelRows
-        anchor="top"
-        rowHeight={rowSize.height}
-        labels={labels.map((label) => ({ ...label, text: label.priceText }))}
-      />
+      ))}
+      {labels.map(({ name, priceText, left, width, rowIndex }) => (
+        <Text
+          key={name}
+          variant="mono-2xs"
+          color={EMPHASIS[name]?.color ?? 'faint'}
+          className="absolute text-center"
+          style={{ left, width }}
+        >
+          {name + '\n'.repeat(countLineBreaks(rowIndex)) + priceText}
+        </Text>
+      ))}
     </View>
   );
-}
+}, haveSameLevels);

@@ -1,5 +1,5 @@
 // Places mono labels along a line, moving a label to a further row when it would overlap another.
-import { useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import tokens from '../primitives/tokens.json';
@@ -9,7 +9,7 @@ const { size: FONT_SIZE, lineHeight: LINE_HEIGHT } = tokens.type['2xs'];
 const CHARACTER_WIDTH = Math.ceil(FONT_SIZE * tokens.monoGlyphWidthEm);
 const MIN_LABEL_GAP = 4;
 
-export interface LabelBox {
+interface LabelBox {
   left: number;
   width: number;
   rowIndex: number;
@@ -23,10 +23,11 @@ interface RowSize {
 /** Measures a row of labels. Its height gives the text scale on every platform. */
 export function useLabelRowSize() {
   const [rowSize, setRowSize] = useState<RowSize>({ width: 0, height: LINE_HEIGHT });
-  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    // A browser measures a hidden screen as 0 wide.
-    if (layout.width > 0) setRowSize({ width: layout.width, height: layout.height });
-  };
+  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const { width, height } = layout;
+    // A browser measures a hidden screen as 0 wide. The transition lets typing interrupt a chart.
+    if (width > 0) startTransition(() => setRowSize({ width, height }));
+  }, []);
   return [rowSize, handleLayout] as const;
 }
 

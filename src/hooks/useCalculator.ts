@@ -19,6 +19,7 @@ import { ZERO } from '../domain/numbers/decimal';
 import type { SavedCalculation } from '../domain/savedCalculation';
 import { editDraft, resetDraft, selectDraft } from '../store/draftsSlice';
 import {
+  selectCalculation,
   selectCalculatorSettings,
   selectExposures,
   selectNumberFormat,
@@ -57,6 +58,10 @@ export function useCalculator(calculator: Calculator, reopened: SavedCalculation
     () => reopened && readSavedSettings(reopened.inputs),
   );
 
+  const [savedId, setSavedId] = useState(reopened?.id);
+  const saved = useAppSelector((state) => selectCalculation(state, savedId));
+  const [resetCount, setResetCount] = useState(0);
+
   const isReopened = savedDraft !== undefined;
   const draft = savedDraft ?? liveDraft;
   const baseSettings = savedSettings ?? currentSettings;
@@ -83,6 +88,8 @@ export function useCalculator(calculator: Calculator, reopened: SavedCalculation
 
   const resetValues = useCallback(() => {
     applyCurrentSettings();
+    setSavedId(undefined);
+    setResetCount((count) => count + 1);
     if (isReopened) setSavedDraft({});
     else dispatch(resetDraft(calculator.id));
   }, [dispatch, calculator, isReopened, applyCurrentSettings]);
@@ -95,7 +102,12 @@ export function useCalculator(calculator: Calculator, reopened: SavedCalculation
     draft,
     context,
     evaluation,
+    isReopened,
+    /** The calculation that Save offers to update. */
+    saved,
     hasOutdatedSettings,
+    resetCount,
+    setSavedId,
     editValues,
     resetValues,
     applyCurrentSettings,

@@ -1,6 +1,7 @@
 // One choice among a few, as joined segments or as separate chips.
 import { View } from 'react-native';
 
+import { FieldFrame } from './FieldFrame';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -69,11 +70,8 @@ export function ChoiceGroup<Value>({
 /** A `ChoiceGroup` under a visible label, to sit among text fields. */
 export function ChoiceField<Value>(props: ChoiceGroupProps<Value>) {
   return (
-    <View className="gap-1">
-      <Text variant="caption" color="soft">
-        {props.label}
-      </Text>
+    <FieldFrame label={props.label}>
       <ChoiceGroup {...props} />
-    </View>
+    </FieldFrame>
   );
 }

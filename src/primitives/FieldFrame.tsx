@@ -1,5 +1,5 @@
 // The label above an input, and the error or hint below it.
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
@@ -17,6 +17,19 @@ export function getFieldBorderClass(hasError: boolean, isFocused = false): strin
   return isFocused ? 'border-focus' : 'border-edge';
 }
 
+const FieldLabel = memo(function FieldLabel({ label, isOptional }: FieldFrameProps) {
+  return (
+    <Text variant="caption" color="soft">
+      {label}
+      {isOptional && (
+        <Text variant="caption" color="faint">
+          {' optional'}
+        </Text>
+      )}
+    </Text>
+  );
+});
+
 export function FieldFrame({
   label,
   isOptional,
@@ -28,14 +41,7 @@ export function FieldFrame({
   useAnnouncement(error);
   return (
     <View className="gap-1">
-      <Text variant="caption" color="soft">
-        {label}
-        {isOptional && (
-          <Text variant="caption" color="faint">
-            {' optional'}
-          </Text>
-        )}
-      </Text>
+      <FieldLabel label={label} isOptional={isOptional} />
       {children}
       {error !== undefined && (
         <Text id={messageId} role="alert" aria-live="polite" variant="caption" color="loss">

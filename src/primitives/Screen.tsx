@@ -15,7 +15,8 @@ interface ScreenHeaderProps {
 
 export function Screen({ children }: { children: ReactNode }) {
   return (
-    <View role="main" className="flex-1 bg-page">
+    // Containment stops a keystroke from laying out the navigators around the screen.
+    <View role="main" className="absolute inset-0 bg-page web:contain-strict">
       {children}
     </View>
   );

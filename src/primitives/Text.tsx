@@ -1,4 +1,5 @@
 // Text in the app's type scale: sans for words, mono for data.
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -39,7 +40,7 @@ interface TextProps extends NativeTextProps {
   headingLevel?: 1 | 2 | 3;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   headingLevel,
@@ -54,4 +55,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

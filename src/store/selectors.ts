@@ -38,10 +38,11 @@ export const selectCalculationsNewestFirst = createSelector(
     [...calculations].sort((left, right) => compareStrings(right.createdAt, left.createdAt)),
 );
 
-export function selectPlan(state: RootState, id: string) {
+export const selectPlan = createSelector(
+  [selectPlans, (_state: RootState, id: string) => id],
   // A changed plan moves to the end, so the plan being edited is found first.
-  return selectPlans(state).findLast((plan) => plan.id === id);
-}
+  (plans, id) => plans.findLast((plan) => plan.id === id),
+);
 
 export const selectPlansByStatus = createSelector([selectPlans], (plans) => ({
   planned: plans.filter((plan) => plan.status === 'planned'),

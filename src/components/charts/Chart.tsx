@@ -6,10 +6,10 @@ import { createLazyComponent } from '../../primitives/lazyModule';
 import { Text, type TextColor } from '../../primitives/Text';
 import { useColors } from '../../primitives/Theme';
 import { layOutLabels, useLabelRowSize } from '../labelLayout';
-import { LabelRows } from '../LabelRows';
+import { LabelRuler } from '../LabelRuler';
 import { chartModule } from '../lazy/lazyModules';
 import { ChartLegend } from './ChartLegend';
-import { PLOT_HEIGHT, PLOT_PADDING, type ChartData } from './chartData';
+import { invertX, PLOT_HEIGHT, PLOT_PADDING, scaleX, type ChartData } from './chartData';
 
 const Plot = createLazyComponent(chartModule, (exports) => exports.Plot);
 
@@ -33,12 +33,9 @@ export function Chart({ data, summary, markers = [], readValue }: ChartProps) {
   const [rowSize, handleRowLayout] = useLabelRowSize();
   const [pointerOffset, setPointerOffset] = useState<number | null>(null);
 
-  const [minX, maxX] = data.xAxis.domain;
-  const pixelsPerUnit = (rowSize.width - PLOT_PADDING.left - PLOT_PADDING.right) / (maxX - minX);
-  const toOffset = (x: number) => PLOT_PADDING.left + (x - minX) * pixelsPerUnit;
-  const toX = (offset: number) =>
-    Math.min(maxX, Math.max(minX, minX + (offset - PLOT_PADDING.left) / pixelsPerUnit));
-  const reading = pointerOffset === null ? null : readValue(toX(pointerOffset));
+  const toOffset = (x: number) => scaleX(data.xAxis, rowSize.width, x);
+  const reading =
+    pointerOffset === null ? null : readValue(invertX(data.xAxis, rowSize.width, pointerOffset));
 
   const labels = layOutLabels(
     markers.map((marker) => ({
@@ -48,6 +45,7 @@ export function Chart({ data, summary, markers = [], readValue }: ChartProps) {
     })),
     rowSize,
   );
+  const labelRowCount = Math.max(0, ...labels.map(({ rowIndex }) => rowIndex + 1));
   const renderRule = (x: number, color: TextColor, opacity: number, key?: string) => (
     <View
       key={key}
@@ -69,14 +67,20 @@ export function Chart({ data, summary, markers = [], readValue }: ChartProps) {
         accessible
         role="img"
         aria-label={summary}
-        style={markers.length === 0 && { marginTop: -rowSize.height }}
+        style={{ paddingTop: labelRowCount * rowSize.height }}
       >
-        <LabelRows
-          anchor="bottom"
-          labels={labels}
-          rowHeight={rowSize.height}
-          onRowLayout={handleRowLayout}
-        />
+        <LabelRuler onLayout={handleRowLayout} />
+        {labels.map(({ text, color, left, width, rowIndex }) => (
+          <Text
+            key={text}
+            variant="mono-2xs"
+            color={color}
+            className="absolute text-center"
+            style={{ left, width, bottom: PLOT_HEIGHT + rowIndex * rowSize.height }}
+          >
+            {text}
+          </Text>
+        ))}
         <View aria-hidden style={{ height: PLOT_HEIGHT }}>
           {labels.map(({ x, color, text }) => renderRule(x, color, 0.4, text))}
           {rowSize.width > 0 && <Plot data={data} width={rowSize.width} />}

@@ -21,7 +21,7 @@ export interface Series {
 
 export interface Axis {
   domain: [number, number];
-  /** Chosen by the library if omitted. */
+  /** Round values if omitted. */
   ticks?: number[];
   formatTick(value: number): string;
 }
@@ -34,6 +34,31 @@ export interface ChartData {
 
 export const PLOT_HEIGHT = 190;
 export const PLOT_PADDING = { top: 8, right: 16, bottom: 24, left: 52 };
+
+function getAxisFraction({ domain: [min, max] }: Axis, value: number): number {
+  return (value - min) / (max - min);
+}
+
+/** Returns the pixel offset of `value` from the left of a chart that is `width` wide. */
+export function scaleX(axis: Axis, width: number, value: number): number {
+  return (
+    PLOT_PADDING.left +
+    getAxisFraction(axis, value) * (width - PLOT_PADDING.left - PLOT_PADDING.right)
+  );
+}
+
+/** The inverse of `scaleX`, limited to the domain. */
+export function invertX({ domain: [min, max] }: Axis, width: number, offset: number): number {
+  const fraction = (offset - PLOT_PADDING.left) / (width - PLOT_PADDING.left - PLOT_PADDING.right);
+  return min + Math.min(1, Math.max(0, fraction)) * (max - min);
+}
+
+export function scaleY(axis: Axis, value: number): number {
+  return (
+    PLOT_PADDING.top +
+    (1 - getAxisFraction(axis, value)) * (PLOT_HEIGHT - PLOT_PADDING.top - PLOT_PADDING.bottom)
+  );
+}
 
 /** Returns a domain that contains 0 and every point, with a margin on each side that has points. */
 export function getValueDomain(points: readonly Point[]): [number, number] {

@@ -4,7 +4,7 @@ import { startTransition, useEffect, useState } from 'react';
 import type { SimulationTerms } from '../../domain/calculators/exhibit';
 import { simulateStrategies, type StrategyResult } from '../../domain/review/simulation';
 
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 20;
 
 type Step = IteratorResult<number, StrategyResult[]>;
 

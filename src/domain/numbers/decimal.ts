@@ -12,6 +12,13 @@ export type Numeric = Decimal | number;
 
 export const ZERO = new Decimal(0);
 
+const RatioDecimal = Decimal.clone({ precision: 20 });
+
+/** Divides to 20 digits, which is several times faster, for a ratio that never becomes money. */
+export function calculateRatio(dividend: Decimal, divisor: Decimal): Decimal {
+  return RatioDecimal.div(dividend, divisor);
+}
+
 export function sumDecimals(values: readonly Numeric[]): Decimal {
   return values.reduce<Decimal>((total, value) => total.plus(value), ZERO);
 }

@@ -1,6 +1,6 @@
 // The post-trade analysis of a closed plan.
 import { calculateGain } from '../direction';
-import { ZERO, type Decimal } from '../numbers/decimal';
+import { calculateRatio, ZERO, type Decimal } from '../numbers/decimal';
 import {
   calculateAverageExit,
   calculatePlannedRisk,
@@ -71,7 +71,7 @@ export function analyseTrade(plan: ClosedPlan): TradeAnalysis {
   const analysis: TradeAnalysis = {
     plan,
     profit,
-    rMultiple: risk && profit.div(risk),
+    rMultiple: risk && calculateRatio(profit, risk),
     stopOverrunCost: calculateStopOverrunCost(plan),
     wasStopWidened: opening.widestStop !== null || wasStopRemoved,
     targetOutcome: getTargetOutcome(plan),

@@ -1,15 +1,15 @@
 // A seeded Monte Carlo simulation of an account that risks a fixed fraction on each trade.
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 import type { OutcomeModel, RiskStrategy } from '../calculators/exhibit';
-import { splitIntoBatches } from '../collections';
 
 export const PATH_COUNT = 5000;
 export const SIMULATED_TRADE_COUNT = 100;
 const SEED = 1_618_033;
-const PATHS_PER_STEP = 250;
-const TRADES_PER_CHECKPOINT = 10;
+// The spread changes fastest at the start.
+const CHECKPOINT_TRADES = [0, 5, 15, 30, 50, 75];
 
 /** Balances are multiples of the starting balance. */
 interface BalancePercentiles {
@@ -21,7 +21,7 @@ interface BalancePercentiles {
   p95: number;
 }
 
-interface SimulationResult {
+export interface StrategyResult extends RiskStrategy {
   checkpoints: BalancePercentiles[];
   ending: BalancePercentiles;
   /** Drawdowns are the largest fall from a peak along a path, as a fraction of that peak. */
@@ -31,93 +31,103 @@ interface SimulationResult {
   halvingProbability: number;
 }
 
-export type StrategyResult = RiskStrategy & SimulationResult;
-
-/** Returns the nearest-rank quantile of ascending `values`. */
-function getQuantile(values: Float64Array, probability: number): number {
-  return values[Math.ceil(probability * values.length) - 1] ?? NaN;
+/** Each array has one element for each path. */
+function createPaths(strategy: RiskStrategy) {
+  const createArray = (value: number) => new Float64Array(PATH_COUNT).fill(value);
+  return {
+    strategy,
+    checkpoints: [] as BalancePercentiles[],
+    balances: createArray(1),
+    peaks: createArray(1),
+    troughs: createArray(1),
+    maxDrawdowns: createArray(0),
+  };
 }
 
-function summarizeBalances(tradeCount: number, balances: Float64Array): BalancePercentiles {
-  balances.sort();
+type Paths = ReturnType<typeof createPaths>;
+
+function drawRMultiples(model: OutcomeModel, generator: RandomGenerator): Float64Array {
+  const rMultiples = new Float64Array(PATH_COUNT);
+  for (let index = 0; index < PATH_COUNT; index++) {
+    const random = uniformFloat32(generator);
+    if (model.kind === 'two-outcome')
+      rMultiples[index] = random < model.winProbability ? model.winR : -model.lossR;
+    else rMultiples[index] = model.rMultiples[Math.floor(random * model.rMultiples.length)] ?? 0;
+  }
+  return rMultiples;
+}
+
+function applyTrade(
+  { strategy, balances, peaks, troughs, maxDrawdowns }: Paths,
+  rMultiples: Float64Array,
+): void {
+  for (let index = 0; index < PATH_COUNT; index++) {
+    const growth = 1 + strategy.riskFraction * (rMultiples[index] ?? 0);
+    const balance = growth > 0 ? (balances[index] ?? 0) * growth : 0;
+    const peak = Math.max(peaks[index] ?? 0, balance);
+    balances[index] = balance;
+    peaks[index] = peak;
+    if (balance < (troughs[index] ?? 0)) troughs[index] = balance;
+    if (1 - balance / peak > (maxDrawdowns[index] ?? 0)) maxDrawdowns[index] = 1 - balance / peak;
+  }
+}
+
+/** Returns a function that gives the nearest-rank quantiles of `values`. */
+function createQuantileReader(values: Float64Array) {
+  const sortedValues = values.slice().sort();
+  return (probability: number) => sortedValues[Math.ceil(probability * PATH_COUNT) - 1] ?? NaN;
+}
+
+function summarizeBalances({ balances }: Paths, tradeCount: number): BalancePercentiles {
+  const getQuantile = createQuantileReader(balances);
   return {
     tradeCount,
-    p5: getQuantile(balances, 0.05),
-    p25: getQuantile(balances, 0.25),
-    median: getQuantile(balances, 0.5),
-    p75: getQuantile(balances, 0.75),
-    p95: getQuantile(balances, 0.95),
+    p5: getQuantile(0.05),
+    p25: getQuantile(0.25),
+    median: getQuantile(0.5),
+    p75: getQuantile(0.75),
+    p95: getQuantile(0.95),
   };
 }
 
-/** The seed is fixed, so every risk fraction is tested on the same sequences of trades. */
-function createOutcomeSampler(model: OutcomeModel): () => number {
-  const generator = xoroshiro128plus(SEED);
-  if (model.kind === 'two-outcome') {
-    return () => (uniformFloat32(generator) < model.winProbability ? model.winR : -model.lossR);
-  }
-  const { rMultiples } = model;
-  return () => rMultiples[Math.floor(uniformFloat32(generator) * rMultiples.length)] ?? 0;
-}
-
-/** Yields its progress, from 0 to 1, after each short step, so that the caller can pause it. */
-export function* simulateAccount(
-  model: OutcomeModel,
-  riskFraction: number,
-  tradeCount = SIMULATED_TRADE_COUNT,
-): Generator<number, SimulationResult> {
-  const drawRMultiple = createOutcomeSampler(model);
-  const paths = Array.from({ length: PATH_COUNT }, () => ({
-    balance: 1,
-    peak: 1,
-    trough: 1,
-    maxDrawdown: 0,
-  }));
-  const advancePath = (path: (typeof paths)[number], stepCount: number) => {
-    for (let step = 0; step < stepCount; step++) {
-      const growth = 1 + riskFraction * drawRMultiple();
-      path.balance = growth > 0 ? path.balance * growth : 0;
-      if (path.balance >= path.peak) path.peak = path.balance;
-      else path.maxDrawdown = Math.max(path.maxDrawdown, 1 - path.balance / path.peak);
-      if (path.balance < path.trough) path.trough = path.balance;
-    }
-  };
-  const takeCheckpoint = (completedCount: number) =>
-    summarizeBalances(completedCount, new Float64Array(paths.map((path) => path.balance)));
-
-  const batches = splitIntoBatches(paths, PATHS_PER_STEP);
-  let ending = takeCheckpoint(0);
-  const checkpoints = [ending];
-  while (ending.tradeCount < tradeCount) {
-    const stepCount = Math.min(TRADES_PER_CHECKPOINT, tradeCount - ending.tradeCount);
-    for (const batch of batches) {
-      batch.forEach((path) => advancePath(path, stepCount));
-      yield ending.tradeCount / tradeCount;
-    }
-    ending = takeCheckpoint(ending.tradeCount + stepCount);
-    checkpoints.push(ending);
-  }
-
-  const drawdowns = new Float64Array(paths.map((path) => path.maxDrawdown)).sort();
+function summarizePaths(paths: Paths, tradeCount: number): StrategyResult {
+  const ending = summarizeBalances(paths, tradeCount);
+  const getDrawdownQuantile = createQuantileReader(paths.maxDrawdowns);
   return {
-    checkpoints,
+    ...paths.strategy,
+    checkpoints: [...paths.checkpoints, ending],
     ending,
-    medianDrawdown: getQuantile(drawdowns, 0.5),
-    p95Drawdown: getQuantile(drawdowns, 0.95),
-    halvingProbability: paths.filter((path) => path.trough <= 0.5).length / PATH_COUNT,
+    medianDrawdown: getDrawdownQuantile(0.5),
+    p95Drawdown: getDrawdownQuantile(0.95),
+    halvingProbability: paths.troughs.filter((trough) => trough <= 0.5).length / PATH_COUNT,
   };
 }
 
-/** Simulates each strategy in turn, yielding the overall progress. */
-export function* simulateStrategies(model: OutcomeModel, strategies: RiskStrategy[]) {
-  const results: StrategyResult[] = [];
-  for (const strategy of strategies) {
-    const simulation = simulateAccount(model, strategy.riskFraction);
-    let step = simulation.next();
-    for (; !step.done; step = simulation.next()) {
-      yield (results.length + step.value) / strategies.length;
+/**
+ * Runs every strategy on the same sequences of trades. Yields its progress, from 0 to 1, after each
+ * short step, so that the caller can pause it.
+ */
+export function* simulateStrategies(
+  model: OutcomeModel,
+  strategies: RiskStrategy[],
+  tradeCount = SIMULATED_TRADE_COUNT,
+): Generator<number, StrategyResult[]> {
+  const generator = xoroshiro128plus(SEED);
+  const pathsByStrategy = strategies.map(createPaths);
+  for (let tradeIndex = 0; tradeIndex < tradeCount; tradeIndex++) {
+    const rMultiples = drawRMultiples(model, generator);
+    for (const paths of pathsByStrategy) {
+      if (CHECKPOINT_TRADES.includes(tradeIndex))
+        paths.checkpoints.push(summarizeBalances(paths, tradeIndex));
+      applyTrade(paths, rMultiples);
+      yield tradeIndex / tradeCount;
     }
-    results.push({ ...strategy, ...step.value });
+  }
+
+  const results: StrategyResult[] = [];
+  for (const paths of pathsByStrategy) {
+    results.push(summarizePaths(paths, tradeCount));
+    yield 1;
   }
   return results;
 }

@@ -1,4 +1,4 @@
-import { PATH_COUNT, simulateAccount } from '../../../src/domain/review/simulation';
+import { PATH_COUNT, simulateStrategies } from '../../../src/domain/review/simulation';
 
 const TRADE_COUNT = 12;
 const RISK_FRACTION = 0.2;
@@ -7,10 +7,10 @@ const RESAMPLED = { kind: 'resampled', rMultiples: [3, -1, -1, 3, -1] };
 const FLOAT_TOLERANCE = 1e-9;
 
 function runSimulation(model, riskFraction = RISK_FRACTION) {
-  const simulation = simulateAccount(model, riskFraction, TRADE_COUNT);
+  const simulation = simulateStrategies(model, [{ label: 'Full', riskFraction }], TRADE_COUNT);
   let step = simulation.next();
   while (!step.done) step = simulation.next();
-  return step.value;
+  return step.value[0];
 }
 
 // Each bit of `sequence` is one trade: a win multiplies the balance by 1.6, a loss by 0.8.
