@@ -51,6 +51,11 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: 'error',
+      // Playwright requires a destructured first parameter, even an empty one.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      // The plugin's rule takes lucide's icons for one module, since they share a type file.
+      'import/no-duplicates': 'off',
+      'no-duplicate-imports': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       // These rules parse every dependency, and tsc already checks the same.
       'import/namespace': 'off',

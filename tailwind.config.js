@@ -26,7 +26,10 @@ module.exports = {
     spacing: mapValues(tokens.spacing, toPixels),
     borderRadius: mapValues(tokens.radii, toPixels),
     fontSize: mapValues(tokens.type, ({ size, lineHeight }) => [toRem(size), toRem(lineHeight)]),
-    fontFamily: mapValues(tokens.monoFonts, (fontName) => [fontName, 'monospace']),
-    extend: { maxWidth: { column: toPixels(tokens.columnWidth) } },
+    extend: {
+      // Outside `extend`, NativeWind's phone preset would replace `mono` with a system font.
+      fontFamily: mapValues(tokens.monoFonts, (fontName) => [fontName, 'monospace']),
+      maxWidth: { column: toPixels(tokens.columnWidth) },
+    },
   },
 };

@@ -1,7 +1,8 @@
 // Places mono labels along a line, moving a label to a further row when it would overlap another.
-import { startTransition, useCallback, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useCallback, useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
+import { getCardContentWidth } from '../primitives/textMetrics';
 import tokens from '../primitives/tokens.json';
 
 const { size: FONT_SIZE, lineHeight: LINE_HEIGHT } = tokens.type['2xs'];
@@ -22,13 +23,17 @@ interface RowSize {
 
 /** Measures a row of labels. Its height gives the text scale on every platform. */
 export function useLabelRowSize() {
-  const [rowSize, setRowSize] = useState<RowSize>({ width: 0, height: LINE_HEIGHT });
+  // The estimates are usually exact, which saves a second render.
+  const windowSize = useWindowDimensions();
+  const [width, setWidth] = useState(getCardContentWidth(windowSize));
+  const [height, setHeight] = useState(LINE_HEIGHT * windowSize.fontScale);
   const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    const { width, height } = layout;
-    // A browser measures a hidden screen as 0 wide. The transition lets typing interrupt a chart.
-    if (width > 0) startTransition(() => setRowSize({ width, height }));
+    // A browser measures a hidden screen as 0 wide.
+    if (layout.width === 0) return;
+    setWidth(layout.width);
+    setHeight(layout.height);
   }, []);
-  return [rowSize, handleLayout] as const;
+  return [{ width, height }, handleLayout] as const;
 }
 
 /** Earlier labels get the nearer rows. */
@@ -54,5 +59,5 @@ export function layOutLabels<Label extends { center: number; characterCount: num
     while (occupiedRows.includes(rowIndex)) rowIndex++;
     placedLabels.push({ ...label, left, width, rowIndex });
   }
-  return rowSize.width > 0 ? placedLabels : [];
+  return placedLabels;
 }

@@ -12,7 +12,7 @@ import { StorageNotices } from '../screens/StorageNotices';
 import { Toast } from '../screens/Toast';
 import { selectSettings } from '../store/selectors';
 import { AppNavigation } from './AppNavigation';
-import { useIdlePreloading } from './lazyScreens';
+import { useIdlePreloading } from './useIdlePreloading';
 
 export function AppFrame() {
   const insets = useSafeAreaInsets();

@@ -1,17 +1,12 @@
-// The screens that load on first use, and the preloading of all lazy code in idle time.
-import { createElement, useEffect, type ComponentType } from 'react';
+// The screens that load on first use.
+import { createElement, type ComponentType } from 'react';
 
-import { exhibitModule } from '../components/exhibits/DeferredExhibit';
-import { chartModule, listModule, motionModule } from '../components/lazy/lazyModules';
-import { useAppSelector, useAppStore } from '../hooks/storeHooks';
+import { useAppSelector } from '../hooks/storeHooks';
 import { LoadingIndicator } from '../primitives/EmptyMessage';
 import { createLazyModule, useLazyModule } from '../primitives/lazyModule';
 import { selectAreRecordsLoaded } from '../store/selectors';
 
-const IDLE_DELAY_MS = 1000;
-const PRELOAD_INTERVAL_MS = 100;
-
-const screenModule = createLazyModule(() => import('../screens/recordScreens'));
+export const screenModule = createLazyModule(() => import('../screens/recordScreens'));
 
 type ScreenExports = NonNullable<typeof screenModule.exports>;
 
@@ -28,36 +23,4 @@ export function createRecordScreen<Props extends object>(
       <LoadingIndicator />
     );
   };
-}
-
-/** Loads one module at a time, and only while the store is unchanged, so never during typing. */
-export function useIdlePreloading(): void {
-  const store = useAppStore();
-  useEffect(() => {
-    const queue = [screenModule, listModule, motionModule, chartModule, exhibitModule];
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    const preloadNextModule = async () => {
-      timer = undefined;
-      // A failure is reported if the module fails again when it is needed.
-      await queue
-        .shift()
-        ?.load()
-        .catch(() => undefined);
-      if (queue.length > 0) timer ??= setTimeout(preloadNextModule, PRELOAD_INTERVAL_MS);
-      else unsubscribe();
-    };
-    const postponePreload = () => {
-      clearTimeout(timer);
-      timer = setTimeout(preloadNextModule, IDLE_DELAY_MS);
-    };
-
-    const unsubscribe = store.subscribe(postponePreload);
-    postponePreload();
-    return () => {
-      queue.length = 0;
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [store]);
 }

@@ -29,6 +29,8 @@ export interface PlatformServices {
   exportFile(file: ExportedFile): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the app's own copies of exported and picked files. */
+  deleteCachedFiles?(): Promise<void>;
   /** Resolves to the number of further characters that `storage` can hold. */
   getFreeCapacity(): Promise<number>;
   /** Reports a key that another tab changed, or null if any key may have changed. */

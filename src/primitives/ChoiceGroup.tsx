@@ -5,7 +5,7 @@ import { FieldFrame } from './FieldFrame';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ChoiceOption<Value> {
+interface ChoiceOption<Value> {
   value: Value;
   label: string;
   count?: string;

@@ -4,6 +4,7 @@ import { use, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { formatDate, toCalendarDate } from '../domain/calendarDate';
+import { Button } from './Button';
 import type { DateFieldProps } from './dateFieldProps';
 import { FieldFrame, getFieldBorderClass } from './FieldFrame';
 import { Icon } from './Icon';
@@ -51,6 +52,9 @@ export function DateField({ value, maxDate, onChange, ...frameProps }: DateField
       </Touchable>
       {isPickerOpen && (
         <DateTimePicker {...pickerProps} display="inline" themeVariant={colorScheme} />
+      )}
+      {frameProps.isOptional && value !== '' && (
+        <Button variant="plain" label="Clear date" onPress={() => onChange('')} />
       )}
     </FieldFrame>
   );

@@ -1,6 +1,6 @@
 // A modal: a sheet within reach of the thumb on a phone, and a centred card on a wide screen.
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, ButtonRow, IconButton, type ButtonProps } from './Button';
@@ -9,6 +9,8 @@ import { Text } from './Text';
 import { ThemeScope, useIsWideLayout } from './Theme';
 import tokens from './tokens.json';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+const styles = StyleSheet.create({ container: { flex: 1, pointerEvents: 'box-none' } });
 
 interface DialogProps {
   title: string;
@@ -42,12 +44,13 @@ export function Dialog({ title, onClose, children, actions, hasOwnScrolling }: D
         />
         <KeyboardAvoidingView
           behavior="padding"
-          style={{
-            flex: 1,
-            justifyContent: isWide ? 'center' : 'flex-end',
-            paddingTop: insets.top + tokens.spacing[6],
-          }}
-          pointerEvents="box-none"
+          style={[
+            styles.container,
+            {
+              justifyContent: isWide ? 'center' : 'flex-end',
+              paddingTop: insets.top + tokens.spacing[6],
+            },
+          ]}
         >
           <View
             onAccessibilityEscape={onClose}

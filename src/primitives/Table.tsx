@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text, type TextColor } from './Text';
 
-export type TableCell = string | { text: string; tone?: TextColor; isTinted?: boolean };
+type TableCell = string | { text: string; tone?: TextColor; isTinted?: boolean };
 
 const TINT_CLASSES: Partial<Record<TextColor, string>> = { gain: 'bg-gain/10', loss: 'bg-loss/10' };
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { CloseTradeDialog } from '../components/plans/CloseTradeDialog';
+import { InitialStopDialog } from '../components/plans/InitialStopDialog';
 import { PartialExitDialog } from '../components/plans/PartialExitDialog';
 import type { PlanEditor } from '../components/plans/planEditor';
 import { PlanTextField } from '../components/plans/PlanFields';
@@ -13,30 +14,21 @@ import { PlanTermsForm } from '../components/plans/PlanTermsForm';
 import { PostTradeAnalysis } from '../components/plans/PostTradeAnalysis';
 import { RollCallDialog } from '../components/plans/RollCallDialog';
 import { describeExpiry, describeSide, getPlanTitle } from '../domain/plans/describeTrade';
-import {
-  countRemainingShares,
-  isClosedPlan,
-  isOpenPlan,
-  STATUS_LABELS,
-  type TradePlan,
-} from '../domain/plans/tradePlan';
+import { isClosedPlan, isOpenPlan, STATUS_LABELS, type TradePlan } from '../domain/plans/tradePlan';
 import { useAppDispatch, useAppSelector, useAppStore } from '../hooks/storeHooks';
 import { useAppNavigation, type RootStackParams } from '../hooks/useAppNavigation';
 import { usePlanEditor } from '../hooks/usePlanEditor';
-import { Button, ButtonRow, IconButton } from '../primitives/Button';
+import { IconButton } from '../primitives/Button';
 import { DeleteDialog } from '../primitives/Dialog';
 import { FormScrollView } from '../primitives/FormScrollView';
 import { Notice } from '../primitives/Notice';
-import { commitPendingEdits } from '../primitives/pendingEdits';
 import { Pill } from '../primitives/Pill';
 import { Screen, ScreenHeader } from '../primitives/Screen';
 import { Text } from '../primitives/Text';
-import { addDuplicatePlan, deletePlan } from '../store/planThunks';
+import { deletePlan } from '../store/planThunks';
 import { selectPlan, selectSettings, selectSetups } from '../store/selectors';
-import { showToast } from '../store/statusSlice';
 import { NotFoundScreen } from './NotFoundScreen';
-
-type DialogName = 'close' | 'partial-exit' | 'roll' | 'delete';
+import { DuplicateButton, PlanActions, type DialogName } from './plan/PlanActions';
 
 function PlanTitle({ editor: { plan, format } }: { editor: PlanEditor }) {
   return (
@@ -50,64 +42,6 @@ function PlanTitle({ editor: { plan, format } }: { editor: PlanEditor }) {
   );
 }
 
-function PlanActions({
-  editor,
-  onOpenDialog,
-}: {
-  editor: PlanEditor;
-  onOpenDialog(name: DialogName): void;
-}) {
-  const { plan, runCommand } = editor;
-  const dispatch = useAppDispatch();
-
-  // An action must not use the stored value of a field that shows another one.
-  const requireValidFields = (action: () => void) => () => {
-    if (commitPendingEdits()) action();
-    else dispatch(showToast('Correct the marked field first'));
-  };
-  const renderDialogButton = (name: DialogName, label: string, variant?: 'primary') => (
-    <Button
-      label={label}
-      variant={variant}
-      onPress={requireValidFields(() => onOpenDialog(name))}
-      className="grow"
-    />
-  );
-
-  switch (plan.status) {
-    case 'planned':
-      return (
-        <Button
-          variant="primary"
-          label="Mark open"
-          onPress={requireValidFields(() => runCommand({ type: 'markOpen' }))}
-        />
-      );
-    case 'open':
-      return (
-        <ButtonRow>
-          {countRemainingShares(plan) > plan.multiplier &&
-            renderDialogButton('partial-exit', 'Partial exit')}
-          {plan.instrument === 'covered-call' && renderDialogButton('roll', 'Roll call')}
-          {renderDialogButton('close', 'Close trade', 'primary')}
-        </ButtonRow>
-      );
-    case 'closed':
-      return <DuplicateButton plan={plan} />;
-  }
-}
-
-function DuplicateButton({ plan }: { plan: TradePlan }) {
-  const dispatch = useAppDispatch();
-  const { openPlan } = useAppNavigation();
-  return (
-    <Button
-      label="Duplicate as new plan"
-      onPress={() => openPlan(dispatch(addDuplicatePlan(plan)))}
-    />
-  );
-}
-
 function PlanDetail({ plan, onDelete }: { plan: TradePlan; onDelete(): void }) {
   const store = useAppStore();
   const { goBack } = useAppNavigation();
@@ -115,8 +49,11 @@ function PlanDetail({ plan, onDelete }: { plan: TradePlan; onDelete(): void }) {
   const { commission } = useAppSelector(selectSettings);
   // Read once, so that an edit costs the same however many plans there are.
   const [setups] = useState(() => selectSetups(store.getState()));
-  const [dialogName, setDialogName] = useState<DialogName | null>(null);
-  const closeDialog = () => setDialogName(null);
+  const [dialog, setDialog] = useState<{ name: DialogName; fill?: number } | null>(null);
+  // One press can both commit a fill that needs a stop and ask for a dialog. The fill comes first.
+  const openDialog = (name: DialogName, fill?: number) =>
+    setDialog((current) => current ?? { name, fill });
+  const closeDialog = () => setDialog(null);
   const expiry = describeExpiry(plan, editor.today, editor.format);
   const openEditor = isOpenPlan(plan) && { ...editor, plan };
 
@@ -125,19 +62,23 @@ function PlanDetail({ plan, onDelete }: { plan: TradePlan; onDelete(): void }) {
       <ScreenHeader
         title={<PlanTitle editor={editor} />}
         onBack={goBack}
-        action={<IconButton icon="trash" label="Delete" onPress={() => setDialogName('delete')} />}
+        action={<IconButton icon="trash" label="Delete" onPress={() => openDialog('delete')} />}
       />
       {/* The key scrolls back to the top, where the result is, when the trade closes. */}
       <FormScrollView
         key={String(isClosedPlan(plan))}
-        footer={<PlanActions editor={editor} onOpenDialog={setDialogName} />}
+        footer={<PlanActions editor={editor} onOpenDialog={openDialog} />}
       >
         {expiry && <Notice kind={expiry.isPast ? 'warning' : 'info'} message={expiry.text} />}
         <PlanSummaryCard plan={plan} format={editor.format} />
         {isClosedPlan(plan) ? (
           <PostTradeAnalysis plan={plan} format={editor.format} />
         ) : (
-          <PlanTermsForm editor={editor} setups={setups} />
+          <PlanTermsForm
+            editor={editor}
+            setups={setups}
+            onRequestStop={(fill) => openDialog('initial-stop', fill)}
+          />
         )}
         <RollHistory editor={editor} />
         <ExitHistory editor={editor} />
@@ -151,16 +92,19 @@ function PlanDetail({ plan, onDelete }: { plan: TradePlan; onDelete(): void }) {
         {plan.status !== 'closed' && <DuplicateButton plan={plan} />}
       </FormScrollView>
 
-      {openEditor && dialogName === 'close' && (
+      {openEditor && dialog?.name === 'close' && (
         <CloseTradeDialog editor={openEditor} commission={commission} onClose={closeDialog} />
       )}
-      {openEditor && dialogName === 'partial-exit' && (
+      {openEditor && dialog?.name === 'partial-exit' && (
         <PartialExitDialog editor={openEditor} onClose={closeDialog} />
       )}
-      {openEditor && dialogName === 'roll' && (
+      {openEditor && dialog?.name === 'roll' && (
         <RollCallDialog editor={openEditor} onClose={closeDialog} />
       )}
-      {dialogName === 'delete' && (
+      {openEditor && dialog?.name === 'initial-stop' && (
+        <InitialStopDialog editor={openEditor} fill={dialog.fill} onClose={closeDialog} />
+      )}
+      {dialog?.name === 'delete' && (
         <DeleteDialog
           title="Delete this plan?"
           message="It leaves your plans and Review. This cannot be undone."

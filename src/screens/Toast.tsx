@@ -30,8 +30,7 @@ export function Toast() {
     <View
       role="status"
       aria-live="polite"
-      pointerEvents="none"
-      className="absolute inset-x-4 items-center"
+      className="pointer-events-none absolute inset-x-4 items-center"
       style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
     >
       {toast && (

@@ -1,5 +1,5 @@
 // The in-memory copy of everything that is stored.
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import type { UserData } from '../persistence/backup/backupFile';
@@ -27,7 +27,9 @@ function updateCollection<Item>(
   const replacedIds = new Set([...removedIds, ...upserts.map(getId)]);
   if (replacedIds.size === 0) return records;
   const kept = records.filter((record) => !replacedIds.has(getId(record)));
-  return upserts.length === 0 && kept.length === records.length ? records : kept.concat(upserts);
+  if (upserts.length === 0 && kept.length === records.length) return records;
+  // Immer would otherwise visit every record of the new array.
+  return freeze(kept.concat(upserts));
 }
 
 export const recordsSlice = createSlice({

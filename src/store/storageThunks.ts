@@ -83,6 +83,7 @@ export function clearAllData(): AppThunk<Promise<void>> {
     dispatch(resetAllDrafts());
     await services.secretStore.deleteSecret();
     dispatch(updateStatus({ hasPriceKey: false }));
+    await services.deleteCachedFiles?.();
     dispatch(showToast('All data cleared'));
   };
 }

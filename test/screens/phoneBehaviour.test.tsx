@@ -1,6 +1,6 @@
 // Behaviour that only a phone has, so that the browser tests cannot cover it.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform, TextInput } from 'react-native';
 
 import { encodeChanges } from '../../src/persistence/recordCodec';
@@ -113,9 +113,6 @@ test('Review draws its charts with the native components', async () => {
     storage: createMemoryStorage(Object.fromEntries(encodeChanges({ plans }))),
   });
   await screen.findByText('Discipline');
-  for (const row of screen.getAllByTestId('label-row')) {
-    fireEvent(row, 'layout', { nativeEvent: { layout: { width: 320, height: 16 } } });
-  }
   await act(async () => undefined);
   const tickLabels = screen.UNSAFE_getAllByType('RNSVGTSpan').map(({ props }) => props.content);
   expect(tickLabels).toEqual(expect.arrayContaining(['400', '2R']));

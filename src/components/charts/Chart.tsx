@@ -83,7 +83,7 @@ export function Chart({ data, summary, markers = [], readValue }: ChartProps) {
         ))}
         <View aria-hidden style={{ height: PLOT_HEIGHT }}>
           {labels.map(({ x, color, text }) => renderRule(x, color, 0.4, text))}
-          {rowSize.width > 0 && <Plot data={data} width={rowSize.width} />}
+          <Plot data={data} width={rowSize.width} />
           {reading && renderRule(reading.x, 'ink', 1)}
           <View
             testID="chart-surface"

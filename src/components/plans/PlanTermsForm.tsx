@@ -1,6 +1,4 @@
 // The editable terms of a plan that is not closed.
-import { useState } from 'react';
-
 import { DIRECTION_OPTIONS } from '../../domain/direction';
 import { formatPrice } from '../../domain/numbers/formatNumber';
 import { POSITIVE_COUNT, POSITIVE_PRICE } from '../../domain/numbers/numberRules';
@@ -11,13 +9,18 @@ import { Card } from '../../primitives/Card';
 import { ChoiceField } from '../../primitives/ChoiceGroup';
 import { Grid, GridCell } from '../../primitives/Grid';
 import { CommittedNumberField } from '../CommittedNumberField';
-import { InitialStopDialog } from './InitialStopDialog';
 import { getRejectionMessage, type PlanEditor } from './planEditor';
 import { PlanDateField, PlanNumberField, PlanTextField } from './PlanFields';
 
-export function PlanTermsForm({ editor, setups }: { editor: PlanEditor; setups: string[] }) {
+interface PlanTermsFormProps {
+  editor: PlanEditor;
+  setups: string[];
+  /** Asks for an initial stop: a new one to go with `fill`, or otherwise a correction. */
+  onRequestStop(fill?: number): void;
+}
+
+export function PlanTermsForm({ editor, setups, onRequestStop }: PlanTermsFormProps) {
   const { plan, format, today, previewCommand, runCommand } = editor;
-  const [stopDialog, setStopDialog] = useState<{ fill?: number } | null>(null);
   const priceProps = { editor, rule: POSITIVE_PRICE };
   const premiumHint = plan.instrument === 'long-call' ? 'Premium per share' : undefined;
   const initialStop = plan.opening?.initialStop ?? null;
@@ -25,7 +28,7 @@ export function PlanTermsForm({ editor, setups }: { editor: PlanEditor; setups: 
 
   const commitEntry = (entry: number) => {
     const needsNewStop = getRejectionMessage(runCommand({ type: 'setEntry', entry }), 'newStop');
-    if (needsNewStop) setStopDialog({ fill: entry });
+    if (needsNewStop) onRequestStop(entry);
   };
 
   return (
@@ -139,15 +142,8 @@ export function PlanTermsForm({ editor, setups }: { editor: PlanEditor; setups: 
         <Button
           variant="plain"
           label="Correct initial stop"
-          onPress={() => setStopDialog({})}
+          onPress={() => onRequestStop()}
           className="-mb-2"
-        />
-      )}
-      {stopDialog && (
-        <InitialStopDialog
-          editor={editor}
-          fill={stopDialog.fill}
-          onClose={() => setStopDialog(null)}
         />
       )}
     </Card>

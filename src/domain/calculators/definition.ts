@@ -9,7 +9,7 @@ import type { CalculatorSettings, Fields, Inputs, PartialInputs } from './fields
 
 export const CALCULATOR_GROUPS = ['Position Sizing', 'Option Trading', 'Efficiency'] as const;
 
-export type CalculatorIconName =
+type CalculatorIconName =
   | 'activity'
   | 'banknote'
   | 'chart-pie'

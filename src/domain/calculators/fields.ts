@@ -51,7 +51,7 @@ export interface TickerField {
 export type RecordUnit = 'money' | 'r';
 
 /** "Use my record": fills other fields from closed trades, and remembers the sample. */
-export interface RecordField {
+interface RecordField {
   kind: 'record';
   unit: RecordUnit;
 }

@@ -51,7 +51,7 @@ export function listRMultiples(trades: readonly TradeAnalysis[]): Decimal[] {
 }
 
 /** `profits` must be in order of closing. The curve starts at 0, before the first trade. */
-export function traceEquityCurve(profits: readonly Decimal[]) {
+function traceEquityCurve(profits: readonly Decimal[]) {
   const cumulativeProfits = [ZERO];
   let [cumulative, peak, maxDrawdown] = [ZERO, ZERO, ZERO];
   for (const profit of profits) {
@@ -64,7 +64,7 @@ export function traceEquityCurve(profits: readonly Decimal[]) {
 }
 
 /** A scratch neither extends a streak nor ends it. */
-export function countLongestLosingStreak(profits: readonly Decimal[]): number {
+function countLongestLosingStreak(profits: readonly Decimal[]): number {
   let [streak, longestStreak] = [0, 0];
   for (const profit of profits) {
     if (!profit.isZero()) streak = profit.isNegative() ? streak + 1 : 0;

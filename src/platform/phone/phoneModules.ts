@@ -1,5 +1,5 @@
 // Calls to the Expo modules that exist only on phones.
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
@@ -13,6 +13,10 @@ const SECRET_NAME = 'priceApiKey';
 // Keeps the key out of iOS device backups.
 const SECRET_OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 const MAX_UTF8_BYTES_PER_CHARACTER = 3;
+
+const EXPORT_DIRECTORY_NAME = 'exports';
+// expo-document-picker copies each picked file into this directory.
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 const UNIFORM_TYPE_IDENTIFIERS = {
   'application/json': 'public.json',
@@ -42,8 +46,8 @@ export function playHaptic(): void {
 }
 
 export async function shareFile({ name, mimeType, text }: ExportedFile): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType] });
 }
@@ -53,6 +57,13 @@ export async function pickFile(): Promise<PickedFile | null> {
   if (!asset) return null;
   const file = new File(asset.uri);
   return { byteCount: file.size, readText: () => file.text() };
+}
+
+export function deleteCachedFiles(): void {
+  for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
 }
 
 export function getFreeCapacity(): number {

@@ -17,5 +17,6 @@ export const phoneServices: PlatformServices = {
   playHaptic: async () => (await loadModules()).playHaptic(),
   exportFile: async (file) => (await loadModules()).shareFile(file),
   pickFile: async () => (await loadModules()).pickFile(),
+  deleteCachedFiles: async () => (await loadModules()).deleteCachedFiles(),
   getFreeCapacity: async () => (await loadModules()).getFreeCapacity(),
 };

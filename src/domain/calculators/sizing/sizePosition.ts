@@ -50,12 +50,7 @@ export function countSharesWithin(budget: Decimal, amountPerShare: Decimal): Dec
   return budget.gt(0) ? budget.divToInt(amountPerShare) : ZERO;
 }
 
-export function getStopDistance({
-  direction,
-  entry,
-  stop,
-  stopDistance,
-}: Trade & { stop: Decimal }) {
+function getStopDistance({ direction, entry, stop, stopDistance }: Trade & { stop: Decimal }) {
   return stopDistance ?? calculateGain(direction, stop, entry);
 }
 
