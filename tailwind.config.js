@@ -14,9 +14,8 @@ module.exports = {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // react-native-web has its own reset, and universal rules slow every style calculation.
+  // react-native-web has its own reset.
   corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
   future: { hoverOnlyWhenSupported: true },
   theme: {
     colors: {

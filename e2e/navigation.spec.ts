@@ -51,6 +51,14 @@ for (const path of [
   });
 }
 
+test('a dialog does not follow the browser’s Back onto another tab', async ({ app, page }) => {
+  await page.goto('/');
+  await app.selectTab('Settings');
+  await app.pressButtons('Clear all data');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('search from Home finds a calculator by keyword', async ({ app, page }) => {
   await page.goto('/');
   await app.pressButtons('Search');

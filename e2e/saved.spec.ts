@@ -16,6 +16,13 @@ test('a row shows the suggested name, the calculator and the headline', async ({
   ]);
 });
 
+test('a row’s headline follows the number format', async ({ app, page }) => {
+  await app.selectTab('Settings');
+  await app.selectOption('123.456,78');
+  await app.selectTab('Saved');
+  await expect(getRows(page)).toHaveText([/Position cost 5\.005,00$/]);
+});
+
 test('a calculation keeps its settings until the current ones are chosen', async ({ app }) => {
   await app.selectTab('Settings');
   await app.editFields({ 'Commission per trade': 9 });

@@ -12,7 +12,7 @@ const DEVELOPMENT_MARKERS = {
   'dev/devServices.ts': 'sample-key',
   'dev/namespacedStorage.ts': 'development:',
   'dev/sampleRecords.ts': 'sample-closed-',
-  'test/standIns/standInPriceSource.ts': 'SAMPLE, not a real price',
+  'test/standIns/standInPriceSource.ts': 'SAMPLE DATA, not a real price',
 };
 
 function waitForServiceWorker(page) {

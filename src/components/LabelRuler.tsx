@@ -6,7 +6,7 @@ import { Text } from '../primitives/Text';
 
 export function LabelRuler({ onLayout }: Pick<TextProps, 'onLayout'>) {
   return (
-    <Text variant="mono-2xs" className="absolute w-full" onLayout={onLayout}>
+    <Text aria-hidden variant="mono-2xs" className="absolute w-full" onLayout={onLayout}>
       {NO_BREAK_SPACE}
     </Text>
   );

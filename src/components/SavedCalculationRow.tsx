@@ -2,7 +2,9 @@
 import { View } from 'react-native';
 
 import { findCalculator } from '../domain/calculators/calculatorList';
+import { evaluateSavedInputs, formatHeadline } from '../domain/calculators/savedInputs';
 import { formatDate, toCalendarDate } from '../domain/calendarDate';
+import type { Separators } from '../domain/numbers/numberFormat';
 import type { SavedCalculation } from '../domain/savedCalculation';
 import { IconButton } from '../primitives/Button';
 import { CARD_CLASSES } from '../primitives/Card';
@@ -11,12 +13,22 @@ import { Touchable } from '../primitives/Touchable';
 
 interface SavedCalculationRowProps {
   calculation: SavedCalculation;
+  separators: Separators;
   isInert: boolean;
   onAction(action: 'open' | 'rename' | 'delete'): void;
 }
 
-export function SavedCalculationRow({ calculation, isInert, onAction }: SavedCalculationRowProps) {
-  const { name, calculator, headline, createdAt } = calculation;
+export function SavedCalculationRow({
+  calculation,
+  separators,
+  isInert,
+  onAction,
+}: SavedCalculationRowProps) {
+  const { name, inputs, createdAt } = calculation;
+  const calculator = findCalculator(calculation.calculator);
+  if (!calculator) return null;
+  // The stored headline has the separators of its day, which may now read as another number.
+  const headline = formatHeadline(evaluateSavedInputs(calculator, inputs, separators));
   const runAction: typeof onAction = (action) => !isInert && onAction(action);
   return (
     <View
@@ -31,7 +43,7 @@ export function SavedCalculationRow({ calculation, isInert, onAction }: SavedCal
           {name}
         </Text>
         <Text variant="caption" color="faint" selectable={false}>
-          {`${findCalculator(calculator)?.title} · ${formatDate(toCalendarDate(new Date(createdAt)))}`}
+          {`${calculator.title} · ${formatDate(toCalendarDate(new Date(createdAt)))}`}
         </Text>
         <Text variant="mono-sm" color="soft" selectable={false} className="pt-1">
           {headline}

@@ -19,6 +19,7 @@ interface LabelBox {
 interface RowSize {
   width: number;
   height: number;
+  textScale: number;
 }
 
 /** Measures a row of labels. Its height gives the text scale on every platform. */
@@ -33,7 +34,7 @@ export function useLabelRowSize() {
     setWidth(layout.width);
     setHeight(layout.height);
   }, []);
-  return [{ width, height }, handleLayout] as const;
+  return [{ width, height, textScale: height / LINE_HEIGHT }, handleLayout] as const;
 }
 
 /** Earlier labels get the nearer rows. */
@@ -45,7 +46,7 @@ export function layOutLabels<Label extends { center: number; characterCount: num
   for (const label of labels) {
     const width = Math.min(
       rowSize.width,
-      (label.characterCount * CHARACTER_WIDTH * rowSize.height) / LINE_HEIGHT,
+      label.characterCount * CHARACTER_WIDTH * rowSize.textScale,
     );
     const left = Math.max(0, Math.min(rowSize.width - width, label.center - width / 2));
     const occupiedRows = placedLabels

@@ -18,8 +18,9 @@ function findQuoteField({ fieldStates }: Evaluation, part: QuotePart) {
 }
 
 function describeQuote({ sourceName, symbol, currency, barDate, fetchedAt }: CachedQuote): string {
-  const fetchTime = `fetched ${formatTimeOfDay(new Date(fetchedAt))}`;
-  return [sourceName, symbol, currency, formatDate(barDate), fetchTime].filter(Boolean).join(' · ');
+  const subject = currency ? `${symbol} in ${currency}` : symbol;
+  const fetchTime = formatTimeOfDay(new Date(fetchedAt));
+  return `${subject}, ${formatDate(barDate)}. Fetched ${fetchTime} from ${sourceName}`;
 }
 
 export function useQuoteFetch({ evaluation, editValues }: CalculatorState) {

@@ -3,6 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { IsScreenFocusedContext } from '../primitives/Screen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 
 function ScreenRecovery({ onRetry }: { onRetry(): void }) {
@@ -20,5 +21,9 @@ export function ScreenBoundary({ children }: { children: ReactNode }) {
   // A link opens its screen over Home, which would otherwise double the start-up render.
   const [wasFocused, setWasFocused] = useState(isFocused);
   if (isFocused && !wasFocused) setWasFocused(true);
-  return <ErrorBoundary Fallback={ScreenRecovery}>{wasFocused && children}</ErrorBoundary>;
+  return (
+    <IsScreenFocusedContext value={isFocused}>
+      <ErrorBoundary Fallback={ScreenRecovery}>{wasFocused && children}</ErrorBoundary>
+    </IsScreenFocusedContext>
+  );
 }

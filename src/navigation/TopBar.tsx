@@ -11,14 +11,11 @@ import { TABS } from './tabs';
 export function TopBar({ activeTab, onSearch }: { activeTab: keyof TabParams; onSearch(): void }) {
   const { openTab } = useAppNavigation();
   return (
-    <View
-      role="banner"
-      className="min-h-bar flex-row flex-wrap gap-x-4 border-b border-line bg-panel px-6"
-    >
+    <View role="banner" className="flex-row flex-wrap gap-x-4 border-b border-line bg-panel px-6">
       <View className="grow basis-[13rem] justify-center">
         <Brand />
       </View>
-      <View role="tablist" aria-label="Sections" className="flex-row gap-2">
+      <View role="tablist" aria-label="Sections" className="min-h-bar flex-row gap-2">
         {TABS.map(({ name, label }) => {
           const isActive = name === activeTab;
           return (

@@ -8,11 +8,11 @@ import { useColors } from './Theme';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
-  primary: { classes: 'bg-ink px-4 hover:bg-soft', color: 'page' },
-  secondary: { classes: 'border border-edge px-4 hover:bg-raised', color: 'ink' },
-  tinted: { classes: 'bg-selected px-3 hover:bg-raised', color: 'focus' },
-  danger: { classes: 'border border-loss px-4 hover:bg-raised', color: 'loss' },
-  plain: { classes: 'px-3 hover:bg-raised', color: 'focus' },
+  primary: { classes: 'bg-ink hover:bg-soft', color: 'page' },
+  secondary: { classes: 'border border-edge hover:bg-raised', color: 'ink' },
+  tinted: { classes: 'bg-selected hover:bg-raised', color: 'focus' },
+  danger: { classes: 'border border-loss hover:bg-raised', color: 'loss' },
+  plain: { classes: 'hover:bg-raised', color: 'focus' },
 } as const;
 
 export interface ButtonProps {
@@ -46,7 +46,7 @@ export const Button = memo(function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={onPress}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control py-1 ${classes} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-control px-3 py-1 ${classes} ${className}`}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden size={16} color={colors[color]} />

@@ -29,7 +29,7 @@ export function ChoiceGroup<Value>({
 }: ChoiceGroupProps<Value>) {
   const isTabs = variant === 'tabs';
   const groupClasses = variant === 'chips' ? 'gap-2' : 'rounded-[22px] bg-raised';
-  const optionClasses = variant === 'chips' ? 'min-w-[30%] px-2' : 'px-1';
+  const optionClasses = variant === 'chips' ? 'min-w-[30%] px-2' : '';
   return (
     <View
       role={isTabs ? 'tablist' : 'radiogroup'}

@@ -1,10 +1,11 @@
 // A modal: a sheet within reach of the thumb on a phone, and a centred card on a wide screen.
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, ButtonRow, IconButton, type ButtonProps } from './Button';
 import { FormScrollView } from './FormScrollView';
+import { IsScreenFocusedContext } from './Screen';
 import { Text } from './Text';
 import { ThemeScope, useIsWideLayout } from './Theme';
 import tokens from './tokens.json';
@@ -27,6 +28,8 @@ export function Dialog({ title, onClose, children, actions, hasOwnScrolling }: D
   const isWide = useIsWideLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const shapeClasses = isWide ? 'rounded-card mb-6' : 'rounded-t-card';
+  // A modal covers the whole window, so it hides while another screen is in front of its own.
+  if (!use(IsScreenFocusedContext)) return null;
 
   return (
     <Modal

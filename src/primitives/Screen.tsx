@@ -1,11 +1,13 @@
 // The frame of a screen, and its header.
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './Button';
 import { COLUMN_CLASSES } from './FormScrollView';
 import { Text } from './Text';
 import { useIsWideLayout } from './Theme';
+
+export const IsScreenFocusedContext = createContext(true);
 
 interface ScreenHeaderProps {
   title: ReactNode;

@@ -101,7 +101,7 @@ export function TextField({
           aria-invalid={hasError}
           aria-describedby={(visibleError ?? hint) ? messageId : undefined}
           accessibilityHint={visibleError ?? hint}
-          className={`w-0 grow py-2 pl-3 pr-1 text-ink web:outline-none ${TYPE_CLASSES[step]} ${sizeClass} ${isProse ? '' : 'font-mono'}`}
+          className={`w-0 grow py-2 pl-3 pr-1 text-ink web:outline-none ${TYPE_CLASSES[step]} ${sizeClass} ${isProse ? '' : 'font-mono'} ${content === 'ticker' ? 'web:uppercase' : ''}`}
           keyboardAppearance={use(ColorSchemeContext)}
           placeholderTextColor={colors.faint}
           onFocus={() => {

@@ -1,5 +1,4 @@
 // Statistics of closed trades, and the way from them back into sizing.
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
 import { PlanList } from '../components/plans/PlanList';
@@ -31,7 +30,6 @@ import { showToast } from '../store/statusSlice';
 export function ReviewScreen() {
   const dispatch = useAppDispatch();
   const { goBack, openCalculator, openPlan, openTab } = useAppNavigation();
-  const isFocused = useIsFocused();
   const today = useToday();
   const currentFormat = useAppSelector(selectNumberFormat);
   const closedPlans = useFocusedSelector(selectClosedPlansOldestFirst);
@@ -116,8 +114,7 @@ export function ReviewScreen() {
         )}
       </FormScrollView>
 
-      {/* The dialog hides while one of its trades is open, and returns on Back. */}
-      {openGroup && isFocused && (
+      {openGroup && (
         <Dialog hasOwnScrolling title={openGroup.title} onClose={() => setOpenGroup(null)}>
           <PlanList
             plans={listGroupPlans(openGroup, closedPlans)}

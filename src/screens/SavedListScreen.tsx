@@ -15,7 +15,7 @@ import { FormScrollView } from '../primitives/FormScrollView';
 import { createLazyComponent } from '../primitives/lazyModule';
 import { Screen, ScreenHeader } from '../primitives/Screen';
 import { deleteCalculation, renameCalculation } from '../store/calculationThunks';
-import { selectCalculationsNewestFirst } from '../store/selectors';
+import { selectCalculationsNewestFirst, selectNumberFormat } from '../store/selectors';
 
 const SwipeRoot = createLazyComponent(
   motionModule,
@@ -28,6 +28,7 @@ export function SavedListScreen() {
   const dispatch = useAppDispatch();
   const { openCalculator, openTab } = useAppNavigation();
   const calculations = useAppSelector(selectCalculationsNewestFirst);
+  const format = useAppSelector(selectNumberFormat);
   const [dialog, setDialog] = useState<{
     action: 'rename' | 'delete';
     calculation: SavedCalculation;
@@ -44,6 +45,7 @@ export function SavedListScreen() {
         {(isSwiping) => (
           <SavedCalculationRow
             calculation={calculation}
+            separators={format}
             isInert={isSwiping}
             onAction={(action) =>
               action === 'open'

@@ -35,6 +35,13 @@ test.each([
     changeBackup({ plans: [fixture.plans[0], { ...fixture.plans[1], entry: -5 }] }),
     /trade plan 2 .* “entry”/,
   ],
+  [
+    'an unknown choice',
+    changeBackup({
+      calculations: [{ ...fixture.calculations[0], inputs: { direction: 'SHORT' } }],
+    }),
+    /saved calculation 1 is invalid/,
+  ],
   ['a repeated id', changeBackup({ plans: [fixture.plans[0], fixture.plans[0]] }), /same id/],
   ['too many records', changeBackup({ plans: Array(50_001).fill(0) }), /50,000 records/],
 ])('%s is refused with its cause', (_name, text, expected) => {

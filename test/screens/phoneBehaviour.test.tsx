@@ -1,6 +1,6 @@
 // Behaviour that only a phone has, so that the browser tests cannot cover it.
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform, TextInput } from 'react-native';
 
 import { encodeChanges } from '../../src/persistence/recordCodec';
@@ -63,6 +63,23 @@ test('Mark open includes an edit whose field never lost focus', async () => {
   expect(getStoredRecords(services)).toMatchObject([
     { plannedRisk: 100, opening: { initialStop: 49 } },
   ]);
+});
+
+test('a fill that needs a new stop comes before the dialog that was pressed for', async () => {
+  await launchWithNewPlan();
+  await pressControl('Mark open');
+  fillFields({ 'Entry price': 47 });
+  await pressControl('Close trade');
+  expect(screen.getByLabelText('New stop')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Exit price')).toBeNull();
+});
+
+test('a double tap on Make trade plan makes one plan', async () => {
+  const services = await launchWithNewPlan();
+  await act(async () =>
+    fireEvent.press(screen.getByText('Make trade plan', { includeHiddenElements: true })),
+  );
+  expect(getStoredRecords(services)).toHaveLength(1);
 });
 
 test('an edit is stored when the app goes to the background', async () => {

@@ -27,7 +27,7 @@ export function createStandInPriceSource(failure?: Failure): PriceSource {
         atr,
         currency: 'USD',
         barDate: toCalendarDate(new Date()),
-        sourceName: 'SAMPLE, not a real price',
+        sourceName: 'SAMPLE DATA, not a real price',
       };
     },
   };

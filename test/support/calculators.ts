@@ -1,9 +1,8 @@
 import { findCalculator } from '../../src/domain/calculators/calculatorList';
 import { evaluateCalculator } from '../../src/domain/calculators/evaluate';
 import {
+  evaluateSavedInputs,
   getCalculatorSettings,
-  readSavedDraft,
-  readSavedSettings,
 } from '../../src/domain/calculators/savedInputs';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { createNumberFormat } from './numberFormats';
@@ -37,8 +36,6 @@ export function runCalculator(calculatorId, values, options?) {
 }
 
 /** Evaluates a saved calculation as reopening it does. */
-export function reopenCalculation({ calculator: calculatorId, inputs }) {
-  const calculator = findCalculator(calculatorId);
-  const context = { ...createContext(), settings: readSavedSettings(inputs) };
-  return evaluateCalculator(calculator, readSavedDraft(calculator, inputs), context);
+export function reopenCalculation({ calculator, inputs }) {
+  return evaluateSavedInputs(findCalculator(calculator), inputs, createNumberFormat());
 }

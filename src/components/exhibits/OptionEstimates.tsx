@@ -9,8 +9,8 @@ import { estimateProfit, fitModel } from '../../domain/options/positionModel';
 import { listDayOffsets, listRoundPrices } from '../../domain/options/priceGrid';
 import { Card, Section } from '../../primitives/Card';
 import { Notice } from '../../primitives/Notice';
-import { Table, TableRow } from '../../primitives/Table';
 import { FigureRows } from '../Figures';
+import { Table } from '../table/Table';
 
 const DATE_COLUMN_COUNT = 4;
 const TABLE_TITLE = 'P/L by price and date';
@@ -37,31 +37,21 @@ function ProfitTable({
     const text = formatNumber(profit, format, { minDecimals: 0, maxDecimals: 0, isSigned: true });
     return { text, tone: getSignTone(profit), isTinted: true };
   };
+  const rows = listRoundPrices(position)
+    .reverse()
+    .map((price) => [
+      formatPrice(price, format),
+      ...dayOffsets.map((dayOffset) => createCell(price, dayOffset)),
+    ]);
 
   return (
     <Section title={TABLE_TITLE}>
       <Card>
-        <Table label={TABLE_TITLE}>
-          <TableRow
-            isHeader
-            isDense
-            labelFlex={0.9}
-            cells={['Stock', ...dayOffsets.map(getColumnTitle)]}
-          />
-          {listRoundPrices(position)
-            .reverse()
-            .map((price) => (
-              <TableRow
-                key={price}
-                isDense
-                labelFlex={0.9}
-                cells={[
-                  formatPrice(price, format),
-                  ...dayOffsets.map((dayOffset) => createCell(price, dayOffset)),
-                ]}
-              />
-            ))}
-        </Table>
+        <Table
+          label={TABLE_TITLE}
+          header={['Stock', ...dayOffsets.map(getColumnTitle)]}
+          rows={rows}
+        />
       </Card>
     </Section>
   );

@@ -12,12 +12,10 @@ import type { NumberFormat } from '../../domain/numbers/numberFormat';
 import { PATH_COUNT, type StrategyResult } from '../../domain/review/simulation';
 import { ChoiceGroup } from '../../primitives/ChoiceGroup';
 import { ProgressBar } from '../../primitives/ProgressBar';
-import { Table, TableRow } from '../../primitives/Table';
 import { Text } from '../../primitives/Text';
+import { Table } from '../table/Table';
 import { FanChart } from './FanChart';
 import { useSimulation } from './useSimulation';
-
-const LABEL_FLEX = 1.5;
 
 export function SimulationReport({
   terms,
@@ -52,22 +50,14 @@ export function SimulationReport({
 
   return (
     <>
-      <Table label="Simulated outcomes">
-        <TableRow
-          isHeader
-          isDense
-          labelFlex={LABEL_FLEX}
-          cells={['Sizing', ...results.map(({ label }) => label)]}
-        />
-        {Object.entries(rows).map(([label, formatCell]) => (
-          <TableRow
-            key={label}
-            isDense
-            labelFlex={LABEL_FLEX}
-            cells={[label, ...results.map(formatCell)]}
-          />
-        ))}
-      </Table>
+      <Table
+        label="Simulated outcomes"
+        header={['Sizing', ...results.map(({ label }) => label)]}
+        rows={Object.entries(rows).map(([label, formatCell]) => [
+          label,
+          ...results.map(formatCell),
+        ])}
+      />
       <ChoiceGroup
         variant="tabs"
         label="Sizing to chart"

@@ -1,6 +1,4 @@
 // The balance at the end of each year of compounding.
-import { PixelRatio, View } from 'react-native';
-
 import {
   listYearlyBalances,
   type GrowthTerms,
@@ -8,13 +6,7 @@ import {
 import { formatInput, formatMoney } from '../../domain/numbers/formatNumber';
 import type { NumberFormat } from '../../domain/numbers/numberFormat';
 import { Card, Section } from '../../primitives/Card';
-import { Table, TableRow } from '../../primitives/Table';
-import { VirtualList } from '../VirtualList';
-
-const ROW_HEIGHT = 32;
-// The half row shows that the table scrolls.
-const MAX_VISIBLE_ROWS = 10.5;
-const YEAR_COLUMN_FLEX = 0.35;
+import { Table } from '../table/Table';
 
 export function YearlyBalanceTable({
   terms,
@@ -23,34 +15,20 @@ export function YearlyBalanceTable({
   terms: GrowthTerms;
   format: NumberFormat;
 }) {
-  const rows = listYearlyBalances(terms);
-  const height = Math.min(rows.length, MAX_VISIBLE_ROWS) * ROW_HEIGHT * PixelRatio.getFontScale();
-  const isDense = formatMoney(rows.at(-1)?.balance ?? null, format).length > 12;
-  const rowProps = { labelFlex: YEAR_COLUMN_FLEX, isDense };
+  const rows = listYearlyBalances(terms).map(({ year, growth, balance }) => [
+    formatInput(year, format),
+    formatMoney(growth, format),
+    formatMoney(balance, format),
+  ]);
   return (
     <Section title="Yearly balances">
       <Card>
-        <Table label="Yearly balances">
-          <TableRow {...rowProps} isHeader cells={['Year', 'Growth', 'Balance']} />
-          <View style={{ height }}>
-            <VirtualList
-              role="rowgroup"
-              tabIndex={0}
-              nestedScrollEnabled
-              data={rows}
-              renderItem={({ item }) => (
-                <TableRow
-                  {...rowProps}
-                  cells={[
-                    formatInput(item.year, format),
-                    formatMoney(item.growth, format),
-                    formatMoney(item.balance, format),
-                  ]}
-                />
-              )}
-            />
-          </View>
-        </Table>
+        <Table
+          isVirtualized
+          label="Yearly balances"
+          header={['Year', 'Growth', 'Balance']}
+          rows={rows}
+        />
       </Card>
     </Section>
   );

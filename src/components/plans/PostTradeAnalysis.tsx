@@ -8,8 +8,8 @@ import { analyseTrade } from '../../domain/plans/tradeAnalysis';
 import type { ClosedPlan } from '../../domain/plans/tradePlan';
 import { Card, Section } from '../../primitives/Card';
 import { ListCard, ListRow } from '../../primitives/ListRow';
-import { Table, TableRow } from '../../primitives/Table';
 import { FigureRows } from '../Figures';
+import { Table } from '../table/Table';
 
 const TONE_ICONS = { gain: 'check', loss: 'x', caution: 'minus' } as const;
 
@@ -30,12 +30,11 @@ export function PostTradeAnalysis({ plan, format }: { plan: ClosedPlan; format: 
       </ListCard>
       <Section title="Planned and actual">
         <Card>
-          <Table label="Planned and actual">
-            <TableRow isHeader cells={['', 'Planned', 'Actual']} />
-            {comparePlanWithOutcome(analysis, format).map((cells) => (
-              <TableRow key={cells[0]} cells={cells} />
-            ))}
-          </Table>
+          <Table
+            label="Planned and actual"
+            header={['', 'Planned', 'Actual']}
+            rows={comparePlanWithOutcome(analysis, format)}
+          />
         </Card>
       </Section>
       <Card>

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import { Decimal } from '../numbers/decimal';
+import type { Separators } from '../numbers/numberFormat';
 import type { SavedCalculation } from '../savedCalculation';
 import {
   DEFAULT_CONTRACT_MULTIPLIER,
@@ -10,7 +11,7 @@ import {
   type Settings,
 } from '../settings';
 import type { CalculatorDefinition } from './definition';
-import type { Evaluation } from './evaluate';
+import { evaluateCalculator, type Evaluation } from './evaluate';
 import type { CalculatorSettings, DraftValue, DraftValues, Field } from './fields';
 
 type SavedInputs = SavedCalculation['inputs'];
@@ -89,6 +90,24 @@ export function readSavedDraft(definition: CalculatorDefinition, inputs: SavedIn
   return Object.fromEntries(
     Object.entries(definition.fields).map(([key, field]) => [key, readValue(key, field)]),
   );
+}
+
+export function evaluateSavedInputs(
+  definition: CalculatorDefinition,
+  inputs: SavedInputs,
+  separators: Separators,
+): Evaluation {
+  const settings = readSavedSettings(inputs);
+  const format = { ...separators, currencySymbol: settings.currencySymbol };
+  return evaluateCalculator(definition, readSavedDraft(definition, inputs), {
+    settings,
+    format,
+    riskLimit: null,
+  });
+}
+
+export function formatHeadline({ results: [headline] }: Evaluation): string {
+  return headline ? `${headline.label} ${headline.text}` : '';
 }
 
 export function haveUsedSettingsChanged(

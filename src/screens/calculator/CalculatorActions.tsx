@@ -1,9 +1,11 @@
 // Reset, Save and Make trade plan.
+import { use } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../../primitives/Button';
+import { IsScreenFocusedContext } from '../../primitives/Screen';
 import { addPlan } from '../../store/planThunks';
 import { useCalculatorState } from './CalculatorProvider';
 
@@ -11,6 +13,7 @@ export function CalculatorActions({ onSave }: { onSave(): void }) {
   const dispatch = useAppDispatch();
   const { openPlan } = useAppNavigation();
   const { calculator, evaluation, context, saved, resetValues } = useCalculatorState();
+  const isScreenFocused = use(IsScreenFocusedContext);
   const { makesPlan } = calculator;
   const proposal = evaluation.outcome?.proposal;
 
@@ -19,7 +22,8 @@ export function CalculatorActions({ onSave }: { onSave(): void }) {
       currencySymbol: context.settings.currencySymbol,
       sourceCalcId: saved?.id ?? null,
     };
-    if (proposal) openPlan(dispatch(addPlan(proposal, origin)));
+    // The second tap of a double tap arrives while the new plan is sliding in.
+    if (proposal && isScreenFocused) openPlan(dispatch(addPlan(proposal, origin)));
   });
 
   return (

@@ -1,7 +1,7 @@
 // Saves a calculation under a name, or updates the one that it was saved as before.
 import { NameDialog } from '../../components/NameDialog';
 import { getFieldState } from '../../domain/calculators/evaluate';
-import { createSavedInputs } from '../../domain/calculators/savedInputs';
+import { createSavedInputs, formatHeadline } from '../../domain/calculators/savedInputs';
 import { formatDate } from '../../domain/calendarDate';
 import { MAX_TEXT_LENGTHS } from '../../domain/recordSchemas';
 import { useAppDispatch, useToday } from '../../hooks/storeHooks';
@@ -18,7 +18,7 @@ export function SaveCalculationDialog({ onClose }: { onClose(): void }) {
     : `${calculator.title}, ${formatDate(today)}`;
 
   const saveAs = (name: string, existingId?: string) => {
-    const [headline = ''] = evaluation.results.map(({ label, text }) => `${label} ${text}`);
+    const headline = formatHeadline(evaluation);
     const inputs = createSavedInputs(calculator, evaluation, context.settings);
     setSavedId(
       dispatch(saveCalculation({ name, calculator: calculator.id, inputs, headline }, existingId)),

@@ -1,15 +1,13 @@
 // Previews what a restore will add and update.
+import { Table } from '../../components/table/Table';
 import { formatCount, formatQuantity } from '../../domain/numbers/formatNumber';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import type { MergeCounts } from '../../persistence/backup/mergeBackup';
 import { Dialog } from '../../primitives/Dialog';
 import { Notice } from '../../primitives/Notice';
-import { Table, TableRow } from '../../primitives/Table';
 import { Text } from '../../primitives/Text';
 import { restoreBackup, type PendingRestore } from '../../store/restoreThunks';
 import { selectNumberFormat } from '../../store/selectors';
-
-const LABEL_FLEX = 2;
 
 export function RestoreDialog({ backup, preview, onClose }: PendingRestore & { onClose(): void }) {
   const dispatch = useAppDispatch();
@@ -28,14 +26,14 @@ export function RestoreDialog({ backup, preview, onClose }: PendingRestore & { o
       onClose={onClose}
       actions={[{ label: 'Confirm', onPress: confirmRestore }]}
     >
-      <Table label="Records in the backup">
-        <TableRow isHeader labelFlex={LABEL_FLEX} cells={['Records', 'Add', 'Update', 'Skip']} />
-        <TableRow labelFlex={LABEL_FLEX} cells={['Trade plans', ...formatCounts(preview.plans)]} />
-        <TableRow
-          labelFlex={LABEL_FLEX}
-          cells={['Saved calculations', ...formatCounts(preview.calculations)]}
-        />
-      </Table>
+      <Table
+        label="Records in the backup"
+        header={['Records', 'Add', 'Update', 'Skip']}
+        rows={[
+          ['Trade plans', ...formatCounts(preview.plans)],
+          ['Saved calculations', ...formatCounts(preview.calculations)],
+        ]}
+      />
       <Text color="soft">
         {`Settings ${preview.changes.settings ? 'will be updated' : 'stay as they are'}. Nothing is deleted, and a record is skipped if this device has the same or a later version.`}
       </Text>

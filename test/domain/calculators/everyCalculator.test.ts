@@ -8,6 +8,7 @@ import { createSavedInputs } from '../../../src/domain/calculators/savedInputs';
 import { Decimal } from '../../../src/domain/numbers/decimal';
 import { tradePlanSchema } from '../../../src/domain/plans/tradePlan';
 import { savedCalculationSchema } from '../../../src/domain/savedCalculation';
+import fixture from '../../fixtures/backup-format-1.json';
 import { createContext, reopenCalculation, runCalculator } from '../../support/calculators';
 import { createNumberFormat } from '../../support/numberFormats';
 import { buildPlan } from '../../support/plans';
@@ -53,7 +54,14 @@ describe.each(CALCULATORS)('$title', (calculator) => {
       createSavedInputs(calculator, evaluation, CONTEXT.settings),
     );
     expect(
-      savedInputs.filter((inputs) => !v.is(savedCalculationSchema.entries.inputs, inputs)),
+      savedInputs.filter(
+        (inputs) =>
+          !v.is(savedCalculationSchema, {
+            ...fixture.calculations[0],
+            calculator: calculator.id,
+            inputs,
+          }),
+      ),
     ).toEqual([]);
   });
 
