@@ -29,8 +29,6 @@ function listClippedTexts() {
       parentElement instanceof HTMLElement &&
       parentElement.scrollWidth > parentElement.clientWidth + TOLERANCE;
     for (let ancestor = parentElement; ancestor && !isClipped; ancestor = ancestor.parentElement) {
-      // A wide table scrolls sideways, so its columns stay reachable.
-      if (getComputedStyle(ancestor).overflowX === 'auto') break;
       const { left, right, width } = ancestor.getBoundingClientRect();
       isClipped =
         width > 0 && (textBox.left < left - TOLERANCE || textBox.right > right + TOLERANCE);

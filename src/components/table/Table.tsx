@@ -1,12 +1,12 @@
-// A table of figures, which scrolls sideways when its columns do not fit.
-import { ScrollView, View } from 'react-native';
+// A table of figures, with labels in its first column.
+import { View } from 'react-native';
 
 import tokens from '../../primitives/tokens.json';
 import { useLabelRowSize } from '../labelLayout';
 import { LabelRuler } from '../LabelRuler';
 import { VirtualList } from '../VirtualList';
 import { layOutTable, type TableCell } from './tableLayout';
-import { TableRow } from './TableRow';
+import { HeaderRow, TableRow } from './TableRow';
 
 const ROW_PADDING = 2 * tokens.spacing['1.5'];
 // The half row shows that the rows scroll.
@@ -24,11 +24,13 @@ interface TableProps {
 export function Table({ label, header, rows, isVirtualized, onRowPress }: TableProps) {
   const [{ width, textScale }, handleRowLayout] = useLabelRowSize();
   const layout = layOutTable(header, rows, width, textScale);
-  const isTooWide = layout.minWidth > width;
-  const rowHeight = tokens.type[layout.isDense ? 'xs' : 'sm'].lineHeight * textScale + ROW_PADDING;
+  const lineCount = rows.length * (layout.mode === 'stacked' ? header.length : 1);
+  const lineHeight =
+    tokens.type[layout.mode === 'dense' ? 'xs' : 'sm'].lineHeight * textScale + ROW_PADDING;
   const renderRow = (cells: TableCell[], index: number) => (
     <TableRow
       key={isVirtualized ? undefined : index}
+      header={header}
       cells={cells}
       layout={layout}
       onPress={onRowPress && (() => onRowPress(index))}
@@ -38,24 +40,22 @@ export function Table({ label, header, rows, isVirtualized, onRowPress }: TableP
   return (
     <View>
       <LabelRuler onLayout={handleRowLayout} />
-      <ScrollView horizontal tabIndex={isTooWide ? 0 : undefined}>
-        <View role="table" aria-label={label} style={{ width: Math.max(width, layout.minWidth) }}>
-          <TableRow isHeader cells={header} layout={layout} />
-          {isVirtualized ? (
-            <View style={{ height: Math.min(rows.length, MAX_VISIBLE_ROWS) * rowHeight }}>
-              <VirtualList
-                role="rowgroup"
-                tabIndex={0}
-                nestedScrollEnabled
-                data={rows}
-                renderItem={({ item, index }) => renderRow(item, index)}
-              />
-            </View>
-          ) : (
-            rows.map(renderRow)
-          )}
-        </View>
-      </ScrollView>
+      <View role="table" aria-label={label}>
+        {layout.mode !== 'stacked' && <HeaderRow header={header} layout={layout} />}
+        {isVirtualized ? (
+          <View style={{ height: Math.min(lineCount, MAX_VISIBLE_ROWS) * lineHeight }}>
+            <VirtualList
+              role="rowgroup"
+              tabIndex={0}
+              nestedScrollEnabled
+              data={rows}
+              renderItem={({ item, index }) => renderRow(item, index)}
+            />
+          </View>
+        ) : (
+          rows.map(renderRow)
+        )}
+      </View>
     </View>
   );
 }

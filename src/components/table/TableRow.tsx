@@ -1,68 +1,100 @@
-// One row of a table: a label on the left, and right-aligned mono values.
+// One row of a table: in columns, or stacked with a line for each value.
 import { View } from 'react-native';
 
 import { Text, type TextColor } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
-import type { layOutTable, TableCell } from './tableLayout';
+import { normalizeCell, type TableCell, type TableLayout } from './tableLayout';
 
 const TINT_CLASSES: Partial<Record<TextColor, string>> = { gain: 'bg-gain/10', loss: 'bg-loss/10' };
+const CELL_CLASSES = 'justify-center py-1.5 pr-0.5';
 
 interface TableRowProps {
+  header: string[];
   cells: TableCell[];
-  layout: ReturnType<typeof layOutTable>;
-  isHeader?: boolean;
+  layout: TableLayout;
   /** Makes the label a button. */
   onPress?(): void;
 }
 
-export function TableRow({
-  cells,
-  layout: { isDense, columnWidths },
-  isHeader,
-  onPress,
-}: TableRowProps) {
-  const renderText = (text: string, tone: TextColor | undefined, isLabel: boolean) => {
-    const className = isLabel ? '' : 'text-right';
-    if (isHeader)
-      return (
-        <Text variant="label" color="faint" className={className}>
-          {text}
-        </Text>
-      );
-    if (!isLabel)
-      return (
-        <Text variant={isDense ? 'mono-2xs' : 'mono-sm'} color={tone} className={className}>
-          {text}
-        </Text>
-      );
+function getColumnStyle({ columnWidths }: TableLayout, index: number) {
+  return { flexBasis: columnWidths[index], flexGrow: index === 0 ? 3 : 1 };
+}
 
-    const label = (
-      <Text variant={isDense ? 'caption' : 'body'} color={onPress ? 'focus' : 'soft'}>
-        {text}
-      </Text>
-    );
-    return onPress ? (
-      <Touchable onPress={onPress} className="-my-1.5 justify-center">
-        {label}
-      </Touchable>
-    ) : (
-      label
-    );
-  };
-
+export function HeaderRow({ header, layout }: Pick<TableRowProps, 'header' | 'layout'>) {
   return (
     <View role="row" className="flex-row">
-      {cells.map((cell, index) => {
-        const { text, tone, isTinted } = typeof cell === 'string' ? { text: cell } : cell;
+      {header.map((title, index) => (
+        <View
+          key={index}
+          role="columnheader"
+          className={CELL_CLASSES}
+          style={getColumnStyle(layout, index)}
+        >
+          <Text variant="label" color="faint" className={index === 0 ? '' : 'text-right'}>
+            {title}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function RowLabel({
+  text,
+  isDense,
+  onPress,
+}: {
+  text: string;
+  isDense: boolean;
+  onPress?(): void;
+}) {
+  const label = (
+    <Text variant={isDense ? 'caption' : 'body'} color={onPress ? 'focus' : 'soft'}>
+      {text}
+    </Text>
+  );
+  if (!onPress) return label;
+  return (
+    <Touchable onPress={onPress} className="-my-1.5 justify-center">
+      {label}
+    </Touchable>
+  );
+}
+
+export function TableRow({ header, cells, layout, onPress }: TableRowProps) {
+  const isDense = layout.mode === 'dense';
+  const isStacked = layout.mode === 'stacked';
+  return (
+    <View role="row" className={isStacked ? 'pb-2' : 'flex-row'}>
+      {cells.map(normalizeCell).map(({ text, tone, isTinted }, index) => {
+        const isValueLine = isStacked && index > 0;
+        const cellClasses = isValueLine
+          ? 'flex-row flex-wrap items-center justify-end gap-x-2'
+          : CELL_CLASSES;
         const tintClass = (isTinted && tone && TINT_CLASSES[tone]) || '';
         return (
           <View
             key={index}
-            role={isHeader ? 'columnheader' : 'cell'}
-            className={`justify-center py-1.5 pr-0.5 ${tintClass}`}
-            style={{ flexBasis: columnWidths[index], flexGrow: index === 0 ? 3 : 1 }}
+            role="cell"
+            className={`${cellClasses} ${tintClass}`}
+            style={isStacked ? undefined : getColumnStyle(layout, index)}
           >
-            {renderText(text, tone, index === 0)}
+            {isValueLine && (
+              <Text variant="caption" color="faint" className="grow">
+                {header[index]}
+              </Text>
+            )}
+            {index === 0 ? (
+              <RowLabel text={text} isDense={isDense} onPress={onPress} />
+            ) : (
+              <Text
+                variant={isDense ? 'mono-2xs' : 'mono-sm'}
+                color={tone}
+                className="max-w-full text-right"
+              >
+                {text}
+              </Text>
+            )}
           </View>
         );
       })}

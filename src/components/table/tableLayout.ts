@@ -1,40 +1,47 @@
-// Sizes a table's columns to their content, so that no figure breaks across lines.
+// Sizes a table's columns to their content, so that no figure is cut or breaks across lines.
 import type { TextColor } from '../../primitives/Text';
 import { measureMonoText } from '../../primitives/textMetrics';
+import tokens from '../../primitives/tokens.json';
 
 export type TableCell = string | { text: string; tone?: TextColor; isTinted?: boolean };
 
-const CELL_PADDING = 6;
+export interface TableLayout {
+  mode: 'normal' | 'dense' | 'stacked';
+  columnWidths: number[];
+}
 
-function getCellText(cell: TableCell): string {
-  return typeof cell === 'string' ? cell : cell.text;
+const CELL_PADDING = 6;
+// A label may be a button.
+const MIN_LABEL_WIDTH = tokens.spacing.touch;
+
+export function normalizeCell(cell: TableCell): Exclude<TableCell, string> {
+  return typeof cell === 'string' ? { text: cell } : cell;
 }
 
 function measureColumns(header: string[], rows: TableCell[][], isDense: boolean): number[] {
   return header.map((title, columnIndex) => {
     // Text wraps at spaces, and sans type is no wider than mono.
-    const words = rows.flatMap((row) => getCellText(row[columnIndex] ?? '').split(' '));
+    const words = rows.flatMap((row) => normalizeCell(row[columnIndex] ?? '').text.split(' '));
     const wordWidths = words.map((word) => measureMonoText(word, isDense ? '2xs' : 'sm'));
     const titleWidths = title.split(' ').map((word) => measureMonoText(word, '2xs'));
-    return Math.ceil(Math.max(...wordWidths, ...titleWidths)) + CELL_PADDING;
+    const minWidth = columnIndex === 0 ? MIN_LABEL_WIDTH : 0;
+    return Math.ceil(Math.max(minWidth, ...wordWidths, ...titleWidths)) + CELL_PADDING;
   });
 }
 
-/** Uses smaller type if the normal type does not fit. */
+/** Chooses the first that fits: normal type, smaller type, or one value on each line. */
 export function layOutTable(
   header: string[],
   rows: TableCell[][],
   availableWidth: number,
   textScale: number,
-) {
-  const createLayout = (isDense: boolean) => {
-    const columnWidths = measureColumns(header, rows, isDense).map((width) => width * textScale);
-    return {
-      isDense,
-      columnWidths,
-      minWidth: columnWidths.reduce((total, width) => total + width),
-    };
-  };
-  const normalLayout = createLayout(false);
-  return normalLayout.minWidth <= availableWidth ? normalLayout : createLayout(true);
+): TableLayout {
+  for (const mode of ['normal', 'dense'] as const) {
+    const columnWidths = measureColumns(header, rows, mode === 'dense').map(
+      (width) => width * textScale,
+    );
+    if (columnWidths.reduce((total, width) => total + width) <= availableWidth)
+      return { mode, columnWidths };
+  }
+  return { mode: 'stacked', columnWidths: [] };
 }
