@@ -53,12 +53,17 @@ export const selectPlansByStatus = createSelector([selectPlans], (plans) => ({
 const selectPlansWithStatus = (state: RootState, status: PlanStatus) =>
   selectPlansByStatus(state)[status];
 
-export const selectPlansNewestFirst = createSelector([selectPlansWithStatus], (plans) =>
-  [...plans].sort((left, right) => compareOldestFirst(right, left)),
+const selectPlansOldestFirst = createSelector([selectPlansWithStatus], (plans) =>
+  [...plans].sort(compareOldestFirst),
 );
 
-export const selectClosedPlansOldestFirst = createSelector([selectPlansByStatus], ({ closed }) =>
-  [...closed].sort(compareOldestFirst),
+export const selectPlansNewestFirst = createSelector([selectPlansOldestFirst], (plans) =>
+  [...plans].reverse(),
+);
+
+export const selectClosedPlansOldestFirst = createSelector(
+  [(state: RootState) => selectPlansOldestFirst(state, 'closed')],
+  (plans) => plans.filter(isClosedPlan),
 );
 
 export const selectExposures = createSelector(

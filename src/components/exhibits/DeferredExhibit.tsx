@@ -1,5 +1,5 @@
 // Renders an exhibit after typing pauses, so that the headline never waits for it.
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 
 import type { Exhibit } from '../../domain/calculators/exhibit';
@@ -20,42 +20,36 @@ interface DeferredExhibitProps {
   format: NumberFormat;
 }
 
-/** Dims the previous exhibit during the pause, so that it is not read as current. */
-function AfterPause({
-  exhibit,
-  children,
-}: {
+interface AfterPauseProps {
   exhibit: Exhibit;
-  children(exhibit: Exhibit): ReactNode;
-}) {
-  const settledExhibit = useDebouncedValue<Exhibit | null>(exhibit, TYPING_PAUSE_MS, null);
+  format: NumberFormat;
+  Content: ComponentType<{ exhibit: Exhibit; format: NumberFormat }>;
+  /** Skips the first pause, for an exhibit that a press reveals. */
+  isImmediate?: boolean;
+}
+
+/** Dims the previous exhibit during the pause, so that it is not read as current. */
+function AfterPause({ exhibit, format, Content, isImmediate }: AfterPauseProps) {
+  const settledExhibit = useDebouncedValue(exhibit, TYPING_PAUSE_MS, isImmediate ? exhibit : null);
   if (!settledExhibit) return null;
   return (
     <View className={`gap-3 ${settledExhibit === exhibit ? '' : 'opacity-30'}`}>
-      {children(settledExhibit)}
+      <Content exhibit={settledExhibit} format={format} />
     </View>
   );
 }
 
 export function DeferredChart({ exhibit, format }: DeferredExhibitProps) {
   if (!exhibit || exhibit.kind === 'simulation') return null;
-  return (
-    <AfterPause exhibit={exhibit}>
-      {(settled) => <ExhibitChart exhibit={settled} format={format} />}
-    </AfterPause>
-  );
+  return <AfterPause exhibit={exhibit} format={format} Content={ExhibitChart} />;
 }
 
 export function DeferredDetails({ exhibit, format }: DeferredExhibitProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (!exhibit || (exhibit.kind === 'payoff' && !exhibit.market)) return null;
 
-  const details = (
-    <AfterPause exhibit={exhibit}>
-      {(settled) => <ExhibitDetails exhibit={settled} format={format} />}
-    </AfterPause>
-  );
-  if (exhibit.kind !== 'simulation') return details;
+  const detailProps = { exhibit, format, Content: ExhibitDetails };
+  if (exhibit.kind !== 'simulation') return <AfterPause {...detailProps} />;
   return (
     <Card>
       <Disclosure
@@ -63,7 +57,7 @@ export function DeferredDetails({ exhibit, format }: DeferredExhibitProps) {
         isExpanded={isExpanded}
         onToggle={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && details}
+      {isExpanded && <AfterPause {...detailProps} isImmediate />}
     </Card>
   );
 }

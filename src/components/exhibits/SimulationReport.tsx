@@ -13,6 +13,7 @@ import { PATH_COUNT, type StrategyResult } from '../../domain/review/simulation'
 import { ChoiceGroup } from '../../primitives/ChoiceGroup';
 import { ProgressBar } from '../../primitives/ProgressBar';
 import { Text } from '../../primitives/Text';
+import { useDebouncedValue } from '../../primitives/useDebouncedValue';
 import { Table } from '../table/Table';
 import { FanChart } from './FanChart';
 import { useSimulation } from './useSimulation';
@@ -27,6 +28,8 @@ export function SimulationReport({
   const { model, accountSize } = terms;
   const results = useSimulation(terms);
   const [chartedIndex, setChartedIndex] = useState(terms.selectedIndex);
+  // The chart renders after the table, so that neither makes a long task.
+  const isChartDue = useDebouncedValue(typeof results !== 'number', 0);
   if (typeof results === 'number') return <ProgressBar label="Simulating" fraction={results} />;
 
   const formatBalance = (multiple: number) =>
@@ -46,7 +49,7 @@ export function SimulationReport({
     model.kind === 'resampled'
       ? `your ${formatQuantity(model.rMultiples.length, 'R-multiple', format)}`
       : 'the win rate and averages above';
-  const chartedResult = results[Math.min(chartedIndex, results.length - 1)];
+  const chartedResult = isChartDue && results[Math.min(chartedIndex, results.length - 1)];
 
   return (
     <>
