@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './support/fixtures';
-import { runTour, TOUR_NAMES } from './support/screenTours';
+import { runScenario, SCENARIO_NAMES } from './support/screenScenarios';
 
 test.slow();
 
@@ -41,12 +41,12 @@ function listClippedTexts() {
   return [...clippedTexts, ...clippedInputs.map((input) => input.value)];
 }
 
-for (const tourName of TOUR_NAMES) {
+for (const scenarioName of SCENARIO_NAMES) {
   for (const [colorScheme, width] of [
     ['dark', 390],
     ['light', 1280],
   ]) {
-    test(`${tourName}: no serious axe finding in ${colorScheme} at ${width} px`, async ({
+    test(`${scenarioName}: no serious axe finding in ${colorScheme} at ${width} px`, async ({
       app,
       page,
     }) => {
@@ -54,7 +54,7 @@ for (const tourName of TOUR_NAMES) {
       await page.setViewportSize({ width, height: 844 });
       const inspect = async (viewName) =>
         expect.soft(await listSeriousViolations(page), viewName).toEqual([]);
-      await runTour(tourName, { app, inspect });
+      await runScenario(scenarioName, { app, inspect });
     });
   }
 
@@ -62,7 +62,7 @@ for (const tourName of TOUR_NAMES) {
     ['text at 200%', 32, 1],
     ['amounts in the billions', 16, 10_000_000],
   ]) {
-    test(`${tourName}: nothing is clipped at 320 px with ${condition}`, async ({
+    test(`${scenarioName}: nothing is clipped at 320 px with ${condition}`, async ({
       app,
       page,
       context,
@@ -76,7 +76,7 @@ for (const tourName of TOUR_NAMES) {
           .configure({ soft: true })
           .poll(() => page.evaluate(listClippedTexts), { message: viewName, timeout: 3000 })
           .toEqual([]);
-      await runTour(tourName, { app, inspect, scale });
+      await runScenario(scenarioName, { app, inspect, scale });
       await expect(page.locator('html')).toHaveCSS('font-size', `${fontSize}px`);
     });
   }

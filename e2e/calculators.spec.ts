@@ -59,7 +59,7 @@ test('Compounding draws its chart and ends its table at the final balance', asyn
 });
 
 test('results come in with a transition once the app has been idle', async ({ app, page }) => {
-  const lastPreload = page.waitForResponse(/exhibits-/);
+  const lastPreload = page.waitForResponse(/visualizations-/);
   await app.openCalculator('fixed-dollar-risk');
   await lastPreload;
   await app.fillFields(BASE_SIZER_INPUTS);

@@ -5,12 +5,12 @@ import { expect, test } from './support/fixtures';
 const PROVIDER_URL = 'https://api.twelvedata.com/**';
 const PRICE_KEY = 'test-key-0123456789';
 
-/** Returns the provider's requests. Each is answered once `replyGate` resolves. */
-async function interceptProvider(page, { barCount = 14, replyGate = Promise.resolve() } = {}) {
+/** Returns the provider's requests. Each is answered once `replyDelay` resolves. */
+async function interceptProvider(page, { barCount = 14, replyDelay = Promise.resolve() } = {}) {
   const requests = [];
   await page.route(PROVIDER_URL, async (route) => {
     requests.push(route.request());
-    await replyGate;
+    await replyDelay;
     await route.fulfill({ json: createTimeSeries(Array(barCount).fill(STEADY_BAR)) });
   });
   return requests;
@@ -71,7 +71,7 @@ for (const [label, value, expectedEntry] of [
 ]) {
   test(`a reply is not applied after ${label} has changed`, async ({ app, page }) => {
     let sendReply;
-    await interceptProvider(page, { replyGate: new Promise((resolve) => (sendReply = resolve)) });
+    await interceptProvider(page, { replyDelay: new Promise((resolve) => (sendReply = resolve)) });
     await app.pressButtons('Fetch price');
     await app.fillFields({ [label]: value });
     sendReply();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { PriceLevel } from '../domain/priceLevels';
 import { Text, type TextColor } from '../primitives/Text';
 import { layOutLabels, useLabelRowSize } from './labelLayout';
-import { LabelRuler } from './LabelRuler';
+import { LabelMeasurer } from './LabelMeasurer';
 
 const DOT_CLASSES = 'h-[14px] w-[14px] -ml-[7px] rounded-full border-2 border-panel';
 const TICK_CLASSES = 'h-1.5 w-0.5 -ml-px bg-panel';
@@ -49,7 +49,7 @@ export const PriceLevelBar = memo(function PriceLevelBar({ levels }: PriceLevelB
       className="flex-row items-center"
       style={{ height: lineCount * rowSize.height }}
     >
-      <LabelRuler onLayout={handleRowLayout} />
+      <LabelMeasurer onLayout={handleRowLayout} />
       <View className="h-1.5 rounded-l-full bg-loss" style={{ width: `${entryPosition * 100}%` }} />
       <View className="h-1.5 flex-1 rounded-r-full bg-gain" />
       {marks.reverse().map(({ name, position }) => (

@@ -1,7 +1,7 @@
 // Uses idle time to load lazy code and to analyse closed trades, so that screens open at once.
 import { useEffect } from 'react';
 
-import { exhibitModule } from '../components/exhibits/DeferredExhibit';
+import { visualizationModule } from '../components/visualizations/DeferredVisualization';
 import { chartModule, listModule, motionModule } from '../components/lazy/lazyModules';
 import { splitIntoBatches } from '../domain/collections';
 import { analyseTrade } from '../domain/plans/tradeAnalysis';
@@ -26,7 +26,7 @@ function* runPreloadSteps(store: AppStore) {
   }
   yield motionModule.load();
   yield chartModule.load();
-  yield exhibitModule.load();
+  yield visualizationModule.load();
 }
 
 /** Every change to the store postpones the next step, so none starts during typing. */

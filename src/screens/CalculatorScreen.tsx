@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { HelpDialog } from '../components/calculator/HelpDialog';
 import { PinnedResult } from '../components/calculator/PinnedResult';
 import { ResultsCard } from '../components/calculator/ResultsCard';
-import { DeferredChart, DeferredDetails } from '../components/exhibits/DeferredExhibit';
+import { DeferredChart, DeferredDetails } from '../components/visualizations/DeferredVisualization';
 import { findCalculator, type Calculator } from '../domain/calculators/calculatorList';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useAppNavigation, type RootStackParams } from '../hooks/useAppNavigation';
@@ -29,7 +29,10 @@ function FormAndResults({
 }) {
   const state = useCalculatorState();
   const { evaluation, context, isReopened, saved } = state;
-  const exhibitProps = { exhibit: evaluation.outcome?.exhibit, format: context.format };
+  const visualizationProps = {
+    visualization: evaluation.outcome?.visualization,
+    format: context.format,
+  };
   return (
     <>
       {isReopened && saved && (
@@ -48,10 +51,10 @@ function FormAndResults({
       <CalculatorForm key={state.resetCount} state={state} />
       <ResultsCard
         evaluation={evaluation}
-        chart={<DeferredChart {...exhibitProps} />}
+        chart={<DeferredChart {...visualizationProps} />}
         onHeadlineVisibilityChange={onHeadlineVisibilityChange}
       />
-      <DeferredDetails {...exhibitProps} />
+      <DeferredDetails {...visualizationProps} />
     </>
   );
 }

@@ -26,10 +26,10 @@ function updateCollection<Item>(
 ): Item[] {
   const replacedIds = new Set([...removedIds, ...upserts.map(getId)]);
   if (replacedIds.size === 0) return records;
-  const kept = records.filter((record) => !replacedIds.has(getId(record)));
-  if (upserts.length === 0 && kept.length === records.length) return records;
+  const remainingRecords = records.filter((record) => !replacedIds.has(getId(record)));
+  if (upserts.length === 0 && remainingRecords.length === records.length) return records;
   // Immer would otherwise visit every record of the new array.
-  return freeze(kept.concat(upserts));
+  return freeze(remainingRecords.concat(upserts));
 }
 
 export const recordsSlice = createSlice({

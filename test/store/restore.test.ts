@@ -65,13 +65,13 @@ describe.each([
   });
 });
 
-test('the preview counts what is added, updated and kept', async () => {
+test('the preview counts what is added, updated and skipped', async () => {
   const { earlier, later, planId } = await launchTwoDevices();
   later.dispatch(changePlan(planId, createCloseCommand(54)));
   later.addPlan();
   later.addPlan();
   const preview = await earlier.restoreFile(await later.createBackup());
-  expect(preview.plans).toEqual({ addedCount: 2, updatedCount: 1, keptCount: 0 });
+  expect(preview.plans).toEqual({ addedCount: 2, updatedCount: 1, skippedCount: 0 });
 });
 
 describe('a backup with an unreadable record', () => {

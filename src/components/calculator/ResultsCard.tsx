@@ -6,7 +6,7 @@ import type { Evaluation } from '../../domain/calculators/evaluate';
 import { Card } from '../../primitives/Card';
 import { Notice } from '../../primitives/Notice';
 import { useAnnouncement } from '../../primitives/useAnnouncement';
-import { VisibilitySensor } from '../../primitives/VisibilitySensor';
+import { VisibilityObserver } from '../../primitives/VisibilityObserver';
 import { FigureRows, Headline } from '../Figures';
 import { motionModule } from '../lazy/lazyModules';
 import { PriceLevelBar } from '../PriceLevelBar';
@@ -31,9 +31,9 @@ export function ResultsCard({ evaluation, chart, onHeadlineVisibilityChange }: R
   return (
     <Card>
       {outcome && ResultHighlight && <ResultHighlight />}
-      <VisibilitySensor onChange={onHeadlineVisibilityChange}>
+      <VisibilityObserver onChange={onHeadlineVisibilityChange}>
         {primary && <Headline primary={primary} secondary={secondary} />}
-      </VisibilitySensor>
+      </VisibilityObserver>
       {secondPrimary && (
         <>
           <FigureRows figures={otherResults.slice(0, splitIndex)} />

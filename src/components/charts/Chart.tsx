@@ -6,7 +6,7 @@ import { createLazyComponent } from '../../primitives/lazyModule';
 import { Text, type TextColor } from '../../primitives/Text';
 import { useColors } from '../../primitives/Theme';
 import { layOutLabels, useLabelRowSize } from '../labelLayout';
-import { LabelRuler } from '../LabelRuler';
+import { LabelMeasurer } from '../LabelMeasurer';
 import { chartModule } from '../lazy/lazyModules';
 import { ChartLegend } from './ChartLegend';
 import { invertX, PLOT_HEIGHT, PLOT_PADDING, scaleX, type ChartData } from './chartData';
@@ -69,7 +69,7 @@ export function Chart({ data, summary, markers = [], readValue }: ChartProps) {
         aria-label={summary}
         style={{ paddingTop: labelRowCount * rowSize.height }}
       >
-        <LabelRuler onLayout={handleRowLayout} />
+        <LabelMeasurer onLayout={handleRowLayout} />
         {labels.map(({ text, color, left, width, rowIndex }) => (
           <Text
             key={text}

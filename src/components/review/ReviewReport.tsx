@@ -134,11 +134,11 @@ function ReviewDetails({ trades, format, onOpenGroup, onUseRecord }: ReviewRepor
 export const ReviewReport = memo(function ReviewReport(props: ReviewReportProps) {
   const { trades, format } = props;
   // The details are below the first screenful, so they render after it is on screen.
-  const areDetailsDue = useDeferredValue(true, false);
+  const shouldRenderDetails = useDeferredValue(true, false);
   return (
     <>
       <ReviewSummary trades={trades} format={format} />
-      {areDetailsDue && <ReviewDetails {...props} />}
+      {shouldRenderDetails && <ReviewDetails {...props} />}
     </>
   );
 });

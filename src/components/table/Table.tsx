@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import tokens from '../../primitives/tokens.json';
 import { useLabelRowSize } from '../labelLayout';
-import { LabelRuler } from '../LabelRuler';
+import { LabelMeasurer } from '../LabelMeasurer';
 import { VirtualList } from '../VirtualList';
 import { layOutTable, type TableCell } from './tableLayout';
 import { HeaderRow, TableRow } from './TableRow';
@@ -39,7 +39,7 @@ export function Table({ label, header, rows, isVirtualized, onRowPress }: TableP
 
   return (
     <View>
-      <LabelRuler onLayout={handleRowLayout} />
+      <LabelMeasurer onLayout={handleRowLayout} />
       <View role="table" aria-label={label}>
         {layout.mode !== 'stacked' && <HeaderRow header={header} layout={layout} />}
         {isVirtualized ? (

@@ -4,7 +4,7 @@ import type { Decimal } from '../numbers/decimal';
 import type { NumberFormat } from '../numbers/numberFormat';
 import type { PlanProposal } from '../plans/planProposal';
 import type { PriceLevel } from '../priceLevels';
-import type { Exhibit } from './exhibit';
+import type { Visualization } from './visualization';
 import type { CalculatorSettings, Fields, Inputs, PartialInputs } from './fields';
 
 export const CALCULATOR_GROUPS = ['Position Sizing', 'Option Trading', 'Efficiency'] as const;
@@ -39,7 +39,7 @@ export interface Outcome {
   /** Explanations that are not warnings. */
   notes?: string[];
   levels?: PriceLevel[];
-  exhibit?: Exhibit;
+  visualization?: Visualization;
   /** Absent when these inputs do not make a trade. */
   proposal?: PlanProposal;
 }

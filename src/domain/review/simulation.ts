@@ -3,7 +3,7 @@ import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
-import type { OutcomeModel, RiskStrategy } from '../calculators/exhibit';
+import type { OutcomeModel, RiskStrategy } from '../calculators/visualization';
 
 export const PATH_COUNT = 5000;
 export const SIMULATED_TRADE_COUNT = 100;

@@ -13,7 +13,7 @@ interface VersionedRecord {
 export interface MergeCounts {
   addedCount: number;
   updatedCount: number;
-  keptCount: number;
+  skippedCount: number;
 }
 
 export interface RestorePreview {
@@ -48,7 +48,7 @@ function mergeById<Item extends VersionedRecord>(
   const counts: MergeCounts = {
     addedCount: written.length - replaced.length,
     updatedCount: replaced.length,
-    keptCount: incomingRecords.length - written.length,
+    skippedCount: incomingRecords.length - written.length,
   };
   return { written, replaced, counts };
 }

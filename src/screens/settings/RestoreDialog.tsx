@@ -13,8 +13,8 @@ export function RestoreDialog({ backup, preview, onClose }: PendingRestore & { o
   const dispatch = useAppDispatch();
   const format = useAppSelector(selectNumberFormat);
   const unreadableCount = backup.unreadableRecords.length;
-  const formatCounts = ({ addedCount, updatedCount, keptCount }: MergeCounts) =>
-    [addedCount, updatedCount, keptCount].map((count) => formatCount(count, format));
+  const formatCounts = ({ addedCount, updatedCount, skippedCount }: MergeCounts) =>
+    [addedCount, updatedCount, skippedCount].map((count) => formatCount(count, format));
   const confirmRestore = () => {
     onClose();
     void dispatch(restoreBackup(backup));

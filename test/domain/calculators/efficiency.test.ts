@@ -115,7 +115,7 @@ describe('Compounding', () => {
   });
 
   test('ends the yearly table at the final balance', () => {
-    const rows = listYearlyBalances(runCalculator('compounding', inputs).exhibit.terms);
+    const rows = listYearlyBalances(runCalculator('compounding', inputs).visualization.terms);
     expect(rows.map(({ year, balance }) => [year.toNumber(), balance.toFixed(2)])).toEqual([
       [1, '1200.00'],
       [2, '1420.00'],
@@ -124,15 +124,15 @@ describe('Compounding', () => {
   });
 
   test('charts every period of a short term', () => {
-    const { exhibit } = runCalculator('compounding', {
+    const { visualization } = runCalculator('compounding', {
       ...inputs,
       frequency: 'quarterly',
       years: 1,
       annualReturn: 0,
     });
-    expect(listPeriodBalances(exhibit.terms).map(({ balance }) => balance.toNumber())).toEqual([
-      1000, 1100, 1200, 1300, 1400,
-    ]);
+    expect(
+      listPeriodBalances(visualization.terms).map(({ balance }) => balance.toNumber()),
+    ).toEqual([1000, 1100, 1200, 1300, 1400]);
   });
 
   test('matches integer arithmetic over 100 years daily', () => {
@@ -148,12 +148,12 @@ describe('Compounding', () => {
 
   // 0.60 × (1 + 0.10 ÷ 12) is exactly 0.605.
   test('rounds an exact half cent up although the monthly rate does not terminate', () => {
-    const { exhibit } = runCalculator('compounding', {
+    const { visualization } = runCalculator('compounding', {
       startingBalance: 0.6,
       annualReturn: 10,
       years: 1,
     });
-    expect(listPeriodBalances(exhibit.terms)[1].balance.toFixed(2)).toBe('0.61');
+    expect(listPeriodBalances(visualization.terms)[1].balance.toFixed(2)).toBe('0.61');
   });
 
   test('uses scientific notation for 1,000 × 2^100', () => {

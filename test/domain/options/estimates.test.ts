@@ -12,7 +12,7 @@ const LONG_CALL = { ...MARKET, stockPrice: 100, strike: 100, premium: 3, target:
 const COVERED_CALL = { ...MARKET, stockPrice: 50, strike: 55, premium: 2 };
 
 function fitCalculator(calculatorId, inputs) {
-  const { position, market } = runCalculator(calculatorId, inputs).exhibit;
+  const { position, market } = runCalculator(calculatorId, inputs).visualization;
   return { position, ...fitModel(position, market) };
 }
 

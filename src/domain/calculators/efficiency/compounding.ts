@@ -73,7 +73,7 @@ export const compounding = defineCalculator({
         { label: 'Total contributed', text: formatMoney(totalContributed, format) },
         { label: 'Growth', text: formatMoney(growth, format), tone: getSignTone(growth) },
       ],
-      exhibit: { kind: 'growth', terms },
+      visualization: { kind: 'growth', terms },
     };
   },
 });

@@ -82,7 +82,7 @@ export const coveredCall = defineCalculator({
           : []),
         ...(isTooLargeForPlan ? [TOO_LARGE_FOR_PLAN] : []),
       ],
-      exhibit: {
+      visualization: {
         kind: 'payoff',
         market,
         position: {

@@ -59,7 +59,7 @@ export const longCall = defineCalculator({
         { label: 'Max profit', text: 'Unlimited' },
       ],
       warnings: isTooLargeForPlan ? [TOO_LARGE_FOR_PLAN] : [],
-      exhibit: {
+      visualization: {
         kind: 'payoff',
         market,
         position: {

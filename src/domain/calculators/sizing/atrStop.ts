@@ -12,12 +12,12 @@ import {
 import { defineCalculator } from '../definition';
 import { defineNumberField, makeOptional } from '../fields';
 import { checkDerivedStop, deriveStop, describeDerivedStop } from './derivedStop';
-import { RISK_SIZER_TRAITS, sizeByRisk } from './sizePosition';
+import { RISK_SIZER_DEFAULTS, sizeByRisk } from './sizePosition';
 
 const DEFAULT_ATR_MULTIPLIER = 2;
 
 export const atrStop = defineCalculator({
-  ...RISK_SIZER_TRAITS,
+  ...RISK_SIZER_DEFAULTS,
   id: 'atr-stop',
   title: 'ATR Stop',
   summary: 'Let volatility set the stop',

@@ -11,10 +11,10 @@ import {
 } from '../commonFields';
 import { defineCalculator } from '../definition';
 import { makeOptional } from '../fields';
-import { RISK_SIZER_TRAITS, sizeByRisk } from './sizePosition';
+import { RISK_SIZER_DEFAULTS, sizeByRisk } from './sizePosition';
 
 export const fixedDollarRisk = defineCalculator({
-  ...RISK_SIZER_TRAITS,
+  ...RISK_SIZER_DEFAULTS,
   id: 'fixed-dollar-risk',
   title: 'Fixed Dollar Risk',
   summary: 'Size from the money you can lose',

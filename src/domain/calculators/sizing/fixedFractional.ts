@@ -14,10 +14,10 @@ import {
 import { defineCalculator } from '../definition';
 import { defineNumberField, makeOptional } from '../fields';
 import { checkDerivedStop, deriveStop, describeDerivedStop } from './derivedStop';
-import { RISK_SIZER_TRAITS, sizeByRisk } from './sizePosition';
+import { RISK_SIZER_DEFAULTS, sizeByRisk } from './sizePosition';
 
 export const fixedFractional = defineCalculator({
-  ...RISK_SIZER_TRAITS,
+  ...RISK_SIZER_DEFAULTS,
   id: 'fixed-fractional',
   title: 'Fixed Fractional',
   summary: 'Size from a percentage stop',

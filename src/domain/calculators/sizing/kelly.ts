@@ -23,7 +23,7 @@ import {
   KELLY_SCALES,
   listRiskStrategies,
 } from './kellyEdge';
-import { RISK_SIZER_TRAITS, sizeByRisk } from './sizePosition';
+import { RISK_SIZER_DEFAULTS, sizeByRisk } from './sizePosition';
 
 const EXCLUSIVE_PERCENTAGE: NumberRule = {
   unit: 'percent',
@@ -44,7 +44,7 @@ const FRACTION: ChoiceField<keyof typeof KELLY_SCALES> = {
 };
 
 export const kelly = defineCalculator({
-  ...RISK_SIZER_TRAITS,
+  ...RISK_SIZER_DEFAULTS,
   id: 'kelly',
   title: 'Kelly Criterion',
   summary: 'Size from your track record',
@@ -87,7 +87,7 @@ export const kelly = defineCalculator({
     if (record) results.push(describeCautiousKelly(inputs, record, format));
 
     const strategies = listRiskStrategies(inputs, settings.defaultRiskPct, format);
-    const exhibit: Outcome['exhibit'] = {
+    const visualization: Outcome['visualization'] = {
       kind: 'simulation',
       terms: {
         model: createOutcomeModel(inputs),
@@ -100,7 +100,7 @@ export const kelly = defineCalculator({
     if (!accountSize || !entry || !stop) {
       return {
         results,
-        exhibit,
+        visualization,
         warnings,
         notes: ['Add the account size, entry and stop to get a number of shares.'],
       };
@@ -124,7 +124,7 @@ export const kelly = defineCalculator({
       ...sized,
       results: [...results, ...sized.results],
       warnings: [...warnings, ...(sized.warnings ?? [])],
-      exhibit,
+      visualization,
       notes,
     };
   },

@@ -5,7 +5,7 @@ import { formatInput, formatPercent } from '../../numbers/formatNumber';
 import type { NumberFormat } from '../../numbers/numberFormat';
 import { calculateWilsonLowerBound } from '../../review/wilsonInterval';
 import type { CalculatorContext } from '../definition';
-import type { OutcomeModel, RiskStrategy } from '../exhibit';
+import type { OutcomeModel, RiskStrategy } from '../visualization';
 import type { TradingRecord } from '../fields';
 
 export const KELLY_FRACTIONS = [

@@ -13,10 +13,10 @@ import {
 } from '../commonFields';
 import { defineCalculator } from '../definition';
 import { makeOptional } from '../fields';
-import { RISK_SIZER_TRAITS, sizeByRisk } from './sizePosition';
+import { RISK_SIZER_DEFAULTS, sizeByRisk } from './sizePosition';
 
 export const portfolioPercentage = defineCalculator({
-  ...RISK_SIZER_TRAITS,
+  ...RISK_SIZER_DEFAULTS,
   id: 'portfolio-percentage',
   title: 'Portfolio Percentage',
   summary: 'Risk a share of your account',

@@ -16,7 +16,7 @@ import { TOO_LARGE_FOR_PLAN } from '../../plans/planProposal';
 import { listPriceLevels } from '../../priceLevels';
 import type { CalculatorContext, CalculatorDefinition, Outcome } from '../definition';
 
-export const RISK_SIZER_TRAITS = {
+export const RISK_SIZER_DEFAULTS = {
   group: 'Position Sizing',
   usedSettings: ['accountSize', 'defaultRiskPct', 'commission'],
   makesPlan: true,

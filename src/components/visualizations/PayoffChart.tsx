@@ -19,7 +19,7 @@ import { findNearestPoint, getValueDomain, type ChartData, type Series } from '.
 
 const CURVE_INTERVAL_COUNT = 48;
 const READABLE_INTERVAL_COUNT = 100;
-const TICK_INTERVAL_COUNT = 5;
+const TICK_INTERVAL_COUNT = 6;
 
 interface PayoffChartProps {
   position: CallPosition;

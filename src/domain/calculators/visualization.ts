@@ -21,7 +21,7 @@ export interface SimulationTerms {
   accountSize: Decimal | null;
 }
 
-export type Exhibit =
+export type Visualization =
   | { kind: 'growth'; terms: GrowthTerms }
   | { kind: 'payoff'; position: CallPosition; market: MarketTerms | null }
   | { kind: 'simulation'; terms: SimulationTerms };

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { FormContext } from './formController';
 
-interface VisibilitySensorProps {
+interface VisibilityObserverProps {
   onChange(isVisible: boolean): void;
   children: ReactNode;
 }
 
-export function VisibilitySensor({ onChange, children }: VisibilitySensorProps) {
+export function VisibilityObserver({ onChange, children }: VisibilityObserverProps) {
   const form = use(FormContext);
   const viewRef = useRef<View>(null);
   const measureVisibility = useCallback(() => {

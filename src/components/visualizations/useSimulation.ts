@@ -1,7 +1,7 @@
 // Runs the Kelly simulation in short slices, so that it never blocks typing.
 import { startTransition, useEffect, useState } from 'react';
 
-import type { SimulationTerms } from '../../domain/calculators/exhibit';
+import type { SimulationTerms } from '../../domain/calculators/visualization';
 import { simulateStrategies, type StrategyResult } from '../../domain/review/simulation';
 
 const SLICE_DURATION_MS = 20;

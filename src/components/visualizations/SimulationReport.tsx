@@ -1,7 +1,7 @@
 // Compares the simulated outcomes of each Kelly fraction and of the user's default risk.
 import { useState } from 'react';
 
-import type { SimulationTerms } from '../../domain/calculators/exhibit';
+import type { SimulationTerms } from '../../domain/calculators/visualization';
 import {
   formatCompact,
   formatCount,
@@ -29,7 +29,7 @@ export function SimulationReport({
   const results = useSimulation(terms);
   const [chartedIndex, setChartedIndex] = useState(terms.selectedIndex);
   // The chart renders after the table, so that neither makes a long task.
-  const isChartDue = useDebouncedValue(typeof results !== 'number', 0);
+  const shouldRenderChart = useDebouncedValue(typeof results !== 'number', 0);
   if (typeof results === 'number') return <ProgressBar label="Simulating" fraction={results} />;
 
   const formatBalance = (multiple: number) =>
@@ -49,7 +49,7 @@ export function SimulationReport({
     model.kind === 'resampled'
       ? `your ${formatQuantity(model.rMultiples.length, 'R-multiple', format)}`
       : 'the win rate and averages above';
-  const chartedResult = isChartDue && results[Math.min(chartedIndex, results.length - 1)];
+  const chartedResult = shouldRenderChart && results[Math.min(chartedIndex, results.length - 1)];
 
   return (
     <>

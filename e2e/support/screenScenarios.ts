@@ -1,4 +1,4 @@
-// Visits every screen and dialog. Each tour calls `inspect` with the name of each view.
+// Visits every screen and dialog. Each scenario calls `inspect` with the name of each view.
 import { createSampleRecords } from '../../dev/sampleRecords';
 import { serializeBackup } from '../../src/persistence/backup/backupFile';
 
@@ -38,7 +38,7 @@ async function waitForChart(page) {
   await page.getByRole('img').locator('svg path').last().waitFor({ state: 'attached' });
 }
 
-const TOURS = {
+const SCENARIOS = {
   async 'empty screens'({ app, inspect }) {
     await app.page.evaluate(() => localStorage.clear());
     for (const [path, text] of [
@@ -59,14 +59,14 @@ const TOURS = {
     await inspect('recovery');
   },
 
-  async calculators(tour) {
-    for (const [calculatorId, inputs] of Object.entries(listCalculatorInputs(tour.scale))) {
-      await tour.app.openCalculator(calculatorId);
-      await tour.app.editFields(inputs);
-      await tour.inspect(calculatorId);
+  async calculators(scenario) {
+    for (const [calculatorId, inputs] of Object.entries(listCalculatorInputs(scenario.scale))) {
+      await scenario.app.openCalculator(calculatorId);
+      await scenario.app.editFields(inputs);
+      await scenario.inspect(calculatorId);
     }
-    await inspectDialog(tour, 'Help');
-    await inspectDialog(tour, 'Save');
+    await inspectDialog(scenario, 'Help');
+    await inspectDialog(scenario, 'Save');
   },
 
   async 'calculators with charts'({ app, inspect, scale }) {
@@ -96,23 +96,23 @@ const TOURS = {
     }
   },
 
-  async 'Home, Saved and Settings'(tour) {
-    const { app, inspect } = tour;
+  async 'Home, Saved and Settings'(scenario) {
+    const { app, inspect } = scenario;
     await app.expectText('4 open');
     await inspect('Home');
-    await inspectDialog(tour, 'Search');
+    await inspectDialog(scenario, 'Search');
 
     await app.selectTab('Saved');
     await app.expectText('XYZ pullback');
     await inspect('Saved');
-    await inspectDialog(tour, 'Rename');
-    await inspectDialog(tour, 'Delete');
+    await inspectDialog(scenario, 'Rename');
+    await inspectDialog(scenario, 'Delete');
 
     await app.selectTab('Settings');
     await app.editFields({ 'Price provider key': 'test-key' });
     await app.expectText('Remove key');
     await inspect('Settings');
-    await inspectDialog(tour, 'Clear all data');
+    await inspectDialog(scenario, 'Clear all data');
     await app.pickBackup(serializeBackup(createScaledRecords(1), new Date()));
     await app.expectText('Restore this backup?');
     await inspect('Restore dialog');
@@ -122,8 +122,8 @@ const TOURS = {
     await inspect('fetch buttons');
   },
 
-  async 'trade plans'(tour) {
-    const { app, inspect } = tour;
+  async 'trade plans'(scenario) {
+    const { app, inspect } = scenario;
     await app.selectTab('Trade plans');
     for (const status of ['Planned', 'Open', 'Closed']) {
       await app.selectTab(status);
@@ -138,23 +138,23 @@ const TOURS = {
       await app.page.goto(`/plans/${planId}`);
       await app.expectText('Notes');
       await inspect(planId);
-      for (const dialogName of dialogNames) await inspectDialog(tour, dialogName);
+      for (const dialogName of dialogNames) await inspectDialog(scenario, dialogName);
     }
   },
 
-  async Review(tour) {
-    await tour.app.page.goto('/review');
-    await tour.app.expectText('By setup');
-    await waitForChart(tour.app.page);
-    await tour.inspect('Review');
-    await inspectDialog(tour, 'Instrument');
-    await inspectDialog(tour, 'Breakout');
+  async Review(scenario) {
+    await scenario.app.page.goto('/review');
+    await scenario.app.expectText('By setup');
+    await waitForChart(scenario.app.page);
+    await scenario.inspect('Review');
+    await inspectDialog(scenario, 'Instrument');
+    await inspectDialog(scenario, 'Breakout');
   },
 };
 
-export const TOUR_NAMES = Object.keys(TOURS);
+export const SCENARIO_NAMES = Object.keys(SCENARIOS);
 
-export async function runTour(tourName, { app, inspect, scale = 1 }) {
+export async function runScenario(scenarioName, { app, inspect, scale = 1 }) {
   await app.openWithRecords('/', createScaledRecords(scale));
-  await TOURS[tourName]({ app, inspect, scale });
+  await SCENARIOS[scenarioName]({ app, inspect, scale });
 }
