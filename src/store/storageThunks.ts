@@ -22,7 +22,7 @@ export function saveChanges(
   };
 }
 
-/** Reads what can change while the app is in the background: the region, and the key in another tab. */
+/** Reads the region and the key, which can change while the app is in the background. */
 export function refreshDeviceState(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const { languageTag, decimalSeparator, digitGroupingSeparator } = services.getDeviceLocale();

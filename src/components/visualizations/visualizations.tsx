@@ -1,4 +1,4 @@
-// Chooses the chart and the details for each kind of visualization. This is the root of a lazy chunk.
+// Chooses the chart and the details for each kind of visualization, in one lazy chunk.
 import { memo } from 'react';
 
 import type { Visualization } from '../../domain/calculators/visualization';

@@ -23,7 +23,7 @@ export interface TradeAnalysis {
   slippageCost: Decimal;
 }
 
-/** Returns the target recorded at opening, so that lowering it later does not count as reaching it. */
+/** Returns the target at opening, so that lowering it later does not count as reaching it. */
 export function getPlannedTarget(plan: ClosedPlan): number | null {
   return plan.opening.target ?? plan.target;
 }
