@@ -28,6 +28,13 @@ test('the Covered Call chart draws the stock alone', async ({ app }) => {
   await app.expectText('Stock alone');
 });
 
+test('a covered call that cannot profit has no break-even on its chart', async ({ app, page }) => {
+  await app.openCalculator('covered-call', { ...COVERED_CALL, 'Strike price': 45, Premium: 4 });
+  await expect(page.getByRole('img', { name: /No price gives a profit/ })).not.toContainText(
+    'Break-even',
+  );
+});
+
 test('Long Call gives odds, Greeks, a curve for today and a table', async ({ app, page }) => {
   await openBeforeExpiry(app, 'long-call', LONG_CALL);
   await app.expectResults({

@@ -5,7 +5,7 @@ import { formatPrice } from './numbers/formatNumber';
 import type { NumberFormat } from './numbers/numberFormat';
 
 export interface PriceLevel {
-  name: 'Entry' | 'Exit' | 'Stop' | 'Initial stop' | 'Target' | '1R' | '2R';
+  name: 'Entry' | 'Exit' | 'Stop' | '−1R' | 'Target' | '1R' | '2R';
   priceText: string;
   /** 0 at the worst price on the bar and 1 at the best. */
   position: number;

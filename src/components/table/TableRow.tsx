@@ -64,6 +64,9 @@ function RowLabel({
 export function TableRow({ header, cells, layout, onPress }: TableRowProps) {
   const isDense = layout.mode === 'dense';
   const isStacked = layout.mode === 'stacked';
+  // A stacked table has no header row, so a bare number needs its title.
+  const getLabelText = (text: string) =>
+    isStacked && /^[\d.,’'\s]+$/.test(text) ? `${header[0]} ${text}` : text;
   return (
     <View role="row" className={isStacked ? 'pb-2' : 'flex-row'}>
       {cells.map(normalizeCell).map(({ text, tone, isTinted }, index) => {
@@ -85,7 +88,7 @@ export function TableRow({ header, cells, layout, onPress }: TableRowProps) {
               </Text>
             )}
             {index === 0 ? (
-              <RowLabel text={text} isDense={isDense} onPress={onPress} />
+              <RowLabel text={getLabelText(text)} isDense={isDense} onPress={onPress} />
             ) : (
               <Text
                 variant={isDense ? 'mono-2xs' : 'mono-sm'}

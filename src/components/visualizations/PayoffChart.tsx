@@ -8,6 +8,7 @@ import {
 import type { NumberFormat } from '../../domain/numbers/numberFormat';
 import {
   calculateExpiryProfit,
+  canProfit,
   type CallPosition,
   type MarketTerms,
 } from '../../domain/options/callPosition';
@@ -27,12 +28,10 @@ interface PayoffChartProps {
   format: NumberFormat;
 }
 
-function listMarkers(
-  { breakEven, strike, target, stockPrice }: CallPosition,
-  format: NumberFormat,
-): ChartMarker[] {
+function listMarkers(position: CallPosition, format: NumberFormat): ChartMarker[] {
+  const { breakEven, strike, target, stockPrice } = position;
   const markers = [
-    { name: 'Break-even', price: breakEven, color: 'ink' },
+    { name: 'Break-even', price: canProfit(position) ? breakEven : null, color: 'ink' },
     { name: 'Target', price: target, color: 'focus' },
     { name: 'Strike', price: strike, color: 'faint' },
     { name: 'Now', price: stockPrice, color: 'caution' },
@@ -47,14 +46,13 @@ function listExpirySeries(position: CallPosition, [lowest, highest]: [number, nu
   const points = [lowest, position.strike, position.breakEven, highest]
     .sort((left, right) => left - right)
     .map((x) => ({ x, y: calculateExpiryProfit(position, x) }));
-  const zeroPrice = calculateExpiryProfit(position, highest) > 0 ? position.breakEven : Infinity;
+  const zeroPrice = canProfit(position) ? position.breakEven : Infinity;
   const lossPoints = points.filter(({ x }) => x <= zeroPrice);
   const gainPoints = points.filter(({ x }) => x >= zeroPrice);
   const series: Series[] = [
     { kind: 'area', points: lossPoints, color: 'loss' },
     { kind: 'area', points: gainPoints, color: 'gain' },
-    { kind: 'line', points: lossPoints, color: 'loss' },
-    { kind: 'line', points: gainPoints, color: 'gain', legendLabel: 'At expiry' },
+    { kind: 'line', points, color: 'ink', legendLabel: 'At expiry' },
   ];
   const { strategy, stockPrice, shares } = position;
   if (strategy === 'covered-call' && stockPrice !== null) {

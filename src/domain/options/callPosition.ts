@@ -36,6 +36,11 @@ export function calculateExpiryProfit(position: CallPosition, price: number): nu
   return calculateProfit(position, price, Math.max(0, price - position.strike));
 }
 
+/** A covered call's profit is capped at the strike, which can be below its break-even. */
+export function canProfit({ strategy, strike, breakEven }: CallPosition): boolean {
+  return strategy === 'long-call' || strike > breakEven;
+}
+
 /** Returns the message for a `premium` that was probably typed per contract, or undefined. */
 export function checkCoveredPremium(premium: Numeric, stockPrice: Numeric): string | undefined {
   if (new Decimal(premium).lt(stockPrice)) return undefined;

@@ -3,7 +3,7 @@ import { describeProfit, type Figure } from '../figure';
 import { formatMoney, formatNumber, formatPercent, formatPrice } from '../numbers/formatNumber';
 import type { NumberFormat } from '../numbers/numberFormat';
 import { calculateCallGreeks, calculateProbabilityAbove, type ModelInputs } from './blackScholes';
-import { calculateExpiryProfit, DAYS_PER_YEAR, type CallPosition } from './callPosition';
+import { calculateExpiryProfit, canProfit, DAYS_PER_YEAR, type CallPosition } from './callPosition';
 
 /** Returns the Greeks of the whole position: theta per day, and vega per percentage point. */
 function calculatePositionGreeks({ strategy, shares }: CallPosition, inputs: ModelInputs) {
@@ -36,8 +36,6 @@ export function describeEstimates(
     text: formatPercent(100 * calculateProbabilityAbove(inputs, level), format),
     detail: `The stock ends above ${formatPrice(level, format, { hasSymbol: true })} at expiry`,
   });
-  // A covered call's profit is capped at the strike, which can be below its break-even.
-  const canProfit = position.strategy === 'long-call' || position.strike > position.breakEven;
   const typicalMove = inputs.spot * inputs.volatility * Math.sqrt(inputs.years);
 
   return [
@@ -46,7 +44,7 @@ export function describeEstimates(
       text: formatPercent(100 * inputs.volatility, format),
       detail: `The premium prices in a move of about ${formatMoney(typicalMove, format)} by expiry`,
     },
-    canProfit
+    canProfit(position)
       ? describeChance('Chance of profit', position.breakEven)
       : {
           label: 'Chance of profit',

@@ -1,7 +1,7 @@
 // The text summary of a payoff chart, for screen readers.
 import { formatMoney, formatPrice } from '../numbers/formatNumber';
 import type { NumberFormat } from '../numbers/numberFormat';
-import { calculateExpiryProfit, type CallPosition } from './callPosition';
+import { calculateExpiryProfit, canProfit, type CallPosition } from './callPosition';
 
 export function describePayoff(position: CallPosition, format: NumberFormat): string {
   const strike = formatPrice(position.strike, format);
@@ -11,5 +11,8 @@ export function describePayoff(position: CallPosition, format: NumberFormat): st
     position.strategy === 'long-call'
       ? `P/L is ${profitAtStrike} at or below the strike of ${strike}, and rises without limit above it.`
       : `P/L is capped at ${profitAtStrike} from the strike of ${strike}, where the stock alone keeps gaining, and falls with the stock below it.`;
-  return `Payoff chart at expiry. ${shape} Break-even is ${breakEven}.`;
+  const conclusion = canProfit(position)
+    ? `Break-even is ${breakEven}.`
+    : 'No price gives a profit.';
+  return `Payoff chart at expiry. ${shape} ${conclusion}`;
 }

@@ -66,7 +66,8 @@ export function listPlanLevels(plan: TradePlan, format: NumberFormat): PriceLeve
   const outcome = isClosedPlan(plan)
     ? { target: getPlannedTarget(plan), exit: calculateAverageExit(plan) }
     : {};
+  // Once the stop has moved, the bar must not call the initial one "Stop".
   return listPriceLevels({ ...plan, stop, ...outcome }, format).map((level) =>
-    level.name === 'Stop' && stop !== plan.stop ? { ...level, name: 'Initial stop' } : level,
+    level.name === 'Stop' && stop !== plan.stop ? { ...level, name: '−1R' } : level,
   );
 }
