@@ -52,7 +52,13 @@ function listExpirySeries(position: CallPosition, [lowest, highest]: [number, nu
   const series: Series[] = [
     { kind: 'area', points: lossPoints, color: 'loss' },
     { kind: 'area', points: gainPoints, color: 'gain' },
-    { kind: 'line', points, color: 'ink', legendLabel: 'At expiry' },
+    {
+      kind: 'line',
+      points,
+      color: canProfit(position) ? 'gain' : 'loss',
+      legendLabel: 'At expiry',
+    },
+    { kind: 'line', points: lossPoints, color: 'loss' },
   ];
   const { strategy, stockPrice, shares } = position;
   if (strategy === 'covered-call' && stockPrice !== null) {
