@@ -29,7 +29,7 @@ function* runPreloadSteps(store: AppStore) {
   yield visualizationModule.load();
 }
 
-/** Every change to the store postpones the next step, so none starts during typing. */
+/** Every change to the store, such as a keystroke in a sizer, postpones the next step. */
 export function useIdlePreloading(): void {
   const store = useAppStore();
   useEffect(() => {

@@ -4,7 +4,8 @@ import { Decimal } from '../numbers/decimal';
 import { formatInput, NO_VALUE } from '../numbers/formatNumber';
 import type { NumberFormat } from '../numbers/numberFormat';
 import { parseWithRule } from '../numbers/numberRules';
-import { parseNumber } from '../numbers/parseNumber';
+import { MAX_INPUT_VALUE, parseNumber } from '../numbers/parseNumber';
+import { countProposedShares } from '../plans/planProposal';
 import { checkTextLength } from '../recordSchemas';
 import { normalizeTicker } from '../ticker';
 import type { CalculatorContext, CalculatorDefinition, Outcome } from './definition';
@@ -117,6 +118,13 @@ function isUnfinished({ field, value, error }: FieldState): boolean {
   return error !== undefined || (field.kind === 'number' && !field.isOptional && value === null);
 }
 
+function rejectOversizedProposal(outcome: Outcome | null): Outcome | null {
+  if (!outcome?.proposal || countProposedShares(outcome.proposal) <= MAX_INPUT_VALUE)
+    return outcome;
+  const warnings = [...(outcome.warnings ?? []), 'A trade plan holds at most 1 trillion shares.'];
+  return { ...outcome, warnings, proposal: undefined };
+}
+
 export function evaluateCalculator(
   definition: CalculatorDefinition,
   draft: DraftValues,
@@ -132,7 +140,9 @@ export function evaluateCalculator(
     error: state.error ?? (crossFieldErrors[state.key] || undefined),
   }));
 
-  const outcome = fieldStates.some(isUnfinished) ? null : definition.calculate(inputs, context);
+  const outcome = fieldStates.some(isUnfinished)
+    ? null
+    : rejectOversizedProposal(definition.calculate(inputs, context));
   const results =
     outcome?.results ?? definition.resultLabels.map((label) => ({ label, text: NO_VALUE }));
   return { fieldStates, outcome, results };

@@ -3,7 +3,7 @@ import { addDays, toCalendarDate } from '../calendarDate';
 import { checkStop, checkTarget } from '../direction';
 import { Decimal } from '../numbers/decimal';
 import { getInitialStop, updateDerivedAmounts } from './planAmounts';
-import type { PlanProposal } from './planProposal';
+import { countProposedShares, type PlanProposal } from './planProposal';
 import type { TradePlan } from './tradePlan';
 
 interface PlanOrigin {
@@ -51,7 +51,7 @@ export function createPlan(proposal: PlanProposal, origin: PlanOrigin): TradePla
   if (proposal.instrument === 'stock')
     return finalizePlan({ ...common, ...proposal, multiplier: 1 });
 
-  const { ticker, strike, premium, contracts, multiplier, daysToExpiry } = proposal;
+  const { ticker, strike, premium, multiplier, daysToExpiry } = proposal;
   const option = {
     ...common,
     ticker,
@@ -59,7 +59,7 @@ export function createPlan(proposal: PlanProposal, origin: PlanOrigin): TradePla
     multiplier,
     direction: 'long' as const,
     stop: null,
-    shares: contracts * multiplier,
+    shares: countProposedShares(proposal),
     expiryDate: daysToExpiry === null ? null : addDays(toCalendarDate(now), daysToExpiry),
   };
   if (proposal.instrument === 'long-call') {

@@ -33,4 +33,8 @@ interface CoveredCallProposal extends CallTerms {
 
 export type PlanProposal = StockProposal | LongCallProposal | CoveredCallProposal;
 
-export const TOO_LARGE_FOR_PLAN = 'A trade plan holds at most 1 trillion shares.';
+export function countProposedShares(proposal: PlanProposal): number {
+  return proposal.instrument === 'stock'
+    ? proposal.shares
+    : proposal.contracts * proposal.multiplier;
+}

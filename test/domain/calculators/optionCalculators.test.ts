@@ -66,6 +66,15 @@ describe('Long Call', () => {
     );
   });
 
+  test.each([
+    [1e10, true],
+    [1e10 + 1, false],
+  ])('%d contracts fit in a plan: %s', (contracts, expected) => {
+    expect(runCalculator('long-call', { ...inputs, contracts }).proposal !== undefined).toBe(
+      expected,
+    );
+  });
+
   test('uses the contract multiplier', () => {
     expect(
       runCalculator('long-call', inputs, { settings: { contractMultiplier: 10 } }).results.Cost,

@@ -6,7 +6,6 @@ import {
   POSITIVE_PRICE,
   type NumberRule,
 } from '../../numbers/numberRules';
-import { MAX_INPUT_VALUE } from '../../numbers/parseNumber';
 import type { MarketTerms } from '../../options/callPosition';
 import { defineNumberField, makeOptional, type CalculatorSettings, type Inputs } from '../fields';
 
@@ -61,7 +60,6 @@ export function deriveCallTerms(
   return {
     shares,
     market,
-    isTooLargeForPlan: shares.gt(MAX_INPUT_VALUE),
     positionTerms: { ...prices, shares: shares.toNumber() },
     proposalTerms: {
       ...prices,

@@ -3,7 +3,6 @@ import { describeReturn, getSignTone, type Figure } from '../../figure';
 import { calculatePercent, Decimal } from '../../numbers/decimal';
 import { formatMoney, formatPercent, formatPrice } from '../../numbers/formatNumber';
 import { checkCoveredPremium, DAYS_PER_YEAR } from '../../options/callPosition';
-import { TOO_LARGE_FOR_PLAN } from '../../plans/planProposal';
 import { TICKER } from '../commonFields';
 import { defineCalculator } from '../definition';
 import {
@@ -39,10 +38,7 @@ export const coveredCall = defineCalculator({
   }),
   calculate(inputs, { format, settings }) {
     const { stockPrice, strike, premium, daysToExpiry } = inputs;
-    const { shares, market, isTooLargeForPlan, positionTerms, proposalTerms } = deriveCallTerms(
-      inputs,
-      settings,
-    );
+    const { shares, market, positionTerms, proposalTerms } = deriveCallTerms(inputs, settings);
     const breakEven = stockPrice.minus(premium);
     const maxGain = strike.minus(breakEven);
     const unchangedGain = Decimal.min(stockPrice, strike).minus(breakEven);
@@ -76,12 +72,9 @@ export const coveredCall = defineCalculator({
     const stockTerms = { stockPrice: stockPrice.toNumber() };
     return {
       results,
-      warnings: [
-        ...(maxGain.lte(0)
-          ? ['This trade cannot make a profit: strike plus premium is not above the stock price.']
-          : []),
-        ...(isTooLargeForPlan ? [TOO_LARGE_FOR_PLAN] : []),
-      ],
+      warnings: maxGain.lte(0)
+        ? ['This trade cannot make a profit: strike plus premium is not above the stock price.']
+        : [],
       visualization: {
         kind: 'payoff',
         market,
@@ -93,9 +86,7 @@ export const coveredCall = defineCalculator({
           breakEven: breakEven.toNumber(),
         },
       },
-      proposal: isTooLargeForPlan
-        ? undefined
-        : { instrument: 'covered-call', ...proposalTerms, ...stockTerms },
+      proposal: { instrument: 'covered-call', ...proposalTerms, ...stockTerms },
     };
   },
 });

@@ -2,7 +2,6 @@
 import { describeProfit, describeReturn } from '../../figure';
 import { calculatePercent, Decimal } from '../../numbers/decimal';
 import { formatMoney, formatPrice } from '../../numbers/formatNumber';
-import { TOO_LARGE_FOR_PLAN } from '../../plans/planProposal';
 import { TARGET_PRICE, TICKER } from '../commonFields';
 import { defineCalculator } from '../definition';
 import { makeOptional } from '../fields';
@@ -42,10 +41,7 @@ export const longCall = defineCalculator({
   },
   calculate(inputs, { format, settings }) {
     const { strike, premium, target, stockPrice } = inputs;
-    const { shares, market, isTooLargeForPlan, positionTerms, proposalTerms } = deriveCallTerms(
-      inputs,
-      settings,
-    );
+    const { shares, market, positionTerms, proposalTerms } = deriveCallTerms(inputs, settings);
     const breakEven = strike.plus(premium);
     const gain = Decimal.max(0, target.minus(strike)).minus(premium);
     const costText = formatMoney(premium.times(shares), format);
@@ -58,7 +54,6 @@ export const longCall = defineCalculator({
         { label: 'Break-even', text: formatPrice(breakEven, format, { hasSymbol: true }) },
         { label: 'Max profit', text: 'Unlimited' },
       ],
-      warnings: isTooLargeForPlan ? [TOO_LARGE_FOR_PLAN] : [],
       visualization: {
         kind: 'payoff',
         market,
@@ -70,9 +65,7 @@ export const longCall = defineCalculator({
           breakEven: breakEven.toNumber(),
         },
       },
-      proposal: isTooLargeForPlan
-        ? undefined
-        : { instrument: 'long-call', ...proposalTerms, stockTarget: target.toNumber() },
+      proposal: { instrument: 'long-call', ...proposalTerms, stockTarget: target.toNumber() },
     };
   },
 });

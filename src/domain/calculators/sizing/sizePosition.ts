@@ -11,8 +11,6 @@ import {
   formatQuantity,
   formatRatio,
 } from '../../numbers/formatNumber';
-import { MAX_INPUT_VALUE } from '../../numbers/parseNumber';
-import { TOO_LARGE_FOR_PLAN } from '../../plans/planProposal';
 import { listPriceLevels } from '../../priceLevels';
 import type { CalculatorContext, CalculatorDefinition, Outcome } from '../definition';
 
@@ -133,7 +131,6 @@ export function describePosition(
 ): Outcome {
   const position: Position = { ...trade, ...sizing, ...measurePosition(trade, sizing) };
   const { ticker, direction, entry, stop, target, shares, cost } = position;
-  const isTooLarge = shares.gt(MAX_INPUT_VALUE);
   return {
     results: [
       { label: 'Shares', text: formatCount(shares, context.format), isHeadline: true },
@@ -145,21 +142,19 @@ export function describePosition(
       shares.isZero() ? sizing.zeroSharesReason : undefined,
       checkAffordability(position, context),
       checkRiskLimit(position, context),
-      isTooLarge ? TOO_LARGE_FOR_PLAN : undefined,
     ].filter((warning) => warning !== undefined),
     levels: stop ? listPriceLevels({ direction, entry, stop, target }, context.format) : undefined,
-    proposal:
-      shares.isZero() || isTooLarge
-        ? undefined
-        : {
-            instrument: 'stock',
-            ticker,
-            direction,
-            entry: entry.toNumber(),
-            stop: stop?.toNumber() ?? null,
-            target: target?.toNumber() ?? null,
-            shares: shares.toNumber(),
-          },
+    proposal: shares.isZero()
+      ? undefined
+      : {
+          instrument: 'stock',
+          ticker,
+          direction,
+          entry: entry.toNumber(),
+          stop: stop?.toNumber() ?? null,
+          target: target?.toNumber() ?? null,
+          shares: shares.toNumber(),
+        },
   };
 }
 
